@@ -1,0 +1,15 @@
+export const formats = {
+  datePatterns: {
+    weekday: 'EEE',
+    monthDay: 'MMM d',
+    short: 'EEE, MMM d',
+    long: 'EEEE, MMMM d',
+    withYear: 'MMM d, yyyy',
+  },
+  sameMonthRange: '{{month}} {{startDay}} – {{endDay}}',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  namePair: '{{first}} & {{last}}',
+  namePairBeforeISound: '{{first}} & {{last}}',
+};

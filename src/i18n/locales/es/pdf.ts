@@ -1,0 +1,3 @@
+import type { StringTable } from '../en';
+
+export const pdf: StringTable['pdf'] = {};

@@ -1,0 +1,3 @@
+import type { StringTable } from '../en';
+
+export const today: StringTable['today'] = {};
