@@ -1,0 +1,24 @@
+import logging
+from uuid import UUID
+
+from redis import Redis, RedisError
+
+from visitail.events.schemas import Event
+
+logger = logging.getLogger(__name__)
+
+
+def get_event_channel(sitter_id: UUID) -> str:
+    return f"events:{sitter_id}"
+
+
+class EventPublisher:
+    def __init__(self, redis: Redis) -> None:
+        self._redis = redis
+
+    def publish_event(self, sitter_id: UUID, event: Event) -> None:
+        """Best effort: a Redis outage also drops the sockets, after which the app catches up."""
+        try:
+            self._redis.publish(get_event_channel(sitter_id), event.model_dump_json())
+        except RedisError as error:
+            logger.warning("Dropped %s: %s", type(event).__name__, error)
