@@ -1,0 +1,45 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from visitail.body_limit import BodyLimitMiddleware
+from visitail.context import create_context
+from visitail.dependencies import Dependencies
+from visitail.error_handlers import add_error_handlers
+from visitail.errors import ErrorResponse
+from visitail.routes import BODY_LIMIT_BYTES_BY_PATH, ROUTERS
+from visitail.settings import Settings
+
+
+def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
+    app = create_app_without_context()
+    app.state.context = create_context(settings, dependencies)
+    return app
+
+
+def create_app_without_context() -> FastAPI:
+    """Build the routes and middleware, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Visitail API",
+        version=version("visitail"),
+        openapi_url=None,
+        lifespan=_close_context_on_shutdown,
+        # An endpoint's name is its operation id, and thereby the generated client's function name.
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+    )
+    app.add_middleware(BodyLimitMiddleware, limit_bytes_by_path=BODY_LIMIT_BYTES_BY_PATH)
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def _close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.context.close_connections()
