@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from './Banner';
+import { SlideInView } from './SlideInView';
+import type { LabeledAction } from './useGuardedPress';
+
+import { BORDER_WIDTH, PAGE_MARGIN, SPACING, type Tone } from '@/config/theme';
+import { useTheme } from '@/providers/ThemeProvider';
+
+/** Clears the header's buttons. At the top, no footer, tab bar or keyboard can overlap the toast. */
+const TOP_OFFSET = 56;
+
+export interface ToastOptions {
+  message: string;
+  tone?: Tone;
+  action?: LabeledAction;
+}
+
+interface ToastProps extends ToastOptions {
+  onClose: () => void;
+}
+
+export function Toast({ message, tone = 'success', action, onClose }: ToastProps) {
+  const { tones, shadows } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  function handleActionPress() {
+    onClose();
+    return action?.onPress();
+  }
+
+  return (
+    <SlideInView
+      role="status"
+      initialOffset={-SPACING.xl}
+      style={[
+        styles.toast,
+        { top: insets.top + TOP_OFFSET, pointerEvents: action ? 'auto' : 'none' },
+      ]}
+    >
+      <Banner
+        message={message}
+        tone={tone}
+        action={action && { label: action.label, onPress: handleActionPress }}
+        style={[styles.banner, { borderColor: tones[tone].border, boxShadow: shadows.overlay }]}
+      />
+    </SlideInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN },
+  banner: { borderWidth: BORDER_WIDTH },
+});

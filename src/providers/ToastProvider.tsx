@@ -1,0 +1,44 @@
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Toast, type ToastOptions } from '@/components/common/Toast';
+
+const TOAST_DURATION_MS = 3500;
+const LONG_TOAST_DURATION_MS = 7000;
+
+interface ToastControls {
+  /** Replaces the visible toast. The function's identity never changes. */
+  showToast: (options: ToastOptions) => void;
+}
+
+const ToastContext = createContext<ToastControls | null>(null);
+
+function getDurationMs({ action, tone }: ToastOptions): number {
+  const needsAttention = action !== undefined || tone === 'danger' || tone === 'warning';
+  return needsAttention ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const controls = useMemo(() => ({ showToast: setToast }), []);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), getDurationMs(toast));
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={controls}>
+      {children}
+      {toast && <Toast key={toast.message} {...toast} onClose={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+export function useToast(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (!controls) throw new Error('useToast requires a ToastProvider ancestor');
+  return controls;
+}
