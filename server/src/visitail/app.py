@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from visitail.body_limit import BodyLimitMiddleware
@@ -10,6 +11,7 @@ from visitail.context import create_context
 from visitail.dependencies import Dependencies
 from visitail.error_handlers import add_error_handlers
 from visitail.errors import ErrorResponse
+from visitail.journals.page.assets import mount_static_files
 from visitail.routes import BODY_LIMIT_BYTES_BY_PATH, ROUTERS
 from visitail.settings import Settings
 
@@ -33,9 +35,11 @@ def create_app_without_context() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     app.add_middleware(BodyLimitMiddleware, limit_bytes_by_path=BODY_LIMIT_BYTES_BY_PATH)
+    app.add_middleware(GZipMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    mount_static_files(app)
     return app
 
 

@@ -8,11 +8,15 @@ from visitail.body_limit import DEFAULT_BODY_LIMIT_BYTES
 from visitail.entitlements.router import router as entitlements_router
 from visitail.events.router import router as events_router
 from visitail.health.router import router as health_router
+from visitail.journals.page.router import router as journal_page_router
 from visitail.journals.router import router as journals_router
+from visitail.legal.router import router as legal_router
 from visitail.photos.encoding import MAX_UPLOAD_BYTES
 from visitail.photos.router import router as photos_router
 
 ROUTERS: list[APIRouter] = [
+    # Routes are matched in order, and the page's status poll is the most frequent request.
+    journal_page_router,
     auth_router,
     accounts_router,
     entitlements_router,
@@ -20,6 +24,7 @@ ROUTERS: list[APIRouter] = [
     photos_router,
     events_router,
     health_router,
+    legal_router,
 ]
 
 # The allowance on top of the 10 MB file is for the multipart framing.

@@ -26,9 +26,3 @@ class SnapshotReceipt(ApiSchema):
 
 class StayEnd(ApiSchema):
     ended_at: Instant
-
-
-class PageStatus(ApiSchema):
-    version: str
-    """Changes whenever the page would render differently, apart from `updatedLabel`."""
-    updated_label: str

@@ -1,0 +1,67 @@
+import re
+from datetime import datetime
+
+from jinja2 import Environment, FileSystemLoader, StrictUndefined
+from markupsafe import Markup
+
+from visitail.journals.page.assets import ASSETS_VERSION, STYLESHEET, TEMPLATES_DIRECTORY
+from visitail.journals.page.queries import SharedJournal, VisitPage
+from visitail.journals.page.status import build_page_status, get_journal_phase
+from visitail.journals.page.translations import TRANSLATIONS
+from visitail.languages import Language
+
+_FIRST_LETTER_OF_WORD = re.compile(r"([^\W_])\S*")
+
+
+def render_journal(
+    shared: SharedJournal, visit_page: VisitPage, now: datetime, *, is_first_page: bool
+) -> str:
+    template = _ENVIRONMENTS[shared.journal.lang].get_template("journal.html")
+    return template.render(
+        path=f"/j/{shared.link.token}",
+        sitter=shared.sitter,
+        business_name=shared.sitter.business_name or "",
+        journal=shared.journal,
+        phase=get_journal_phase(shared, now),
+        status=build_page_status(shared, now),
+        visit_page=visit_page,
+        is_first_page=is_first_page,
+    )
+
+
+def render_unavailable_page(lang: Language, *, is_temporary: bool = False) -> str:
+    return _ENVIRONMENTS[lang].get_template("unavailable.html").render(is_temporary=is_temporary)
+
+
+def _get_monogram(business_name: str) -> str:
+    return "".join(_FIRST_LETTER_OF_WORD.findall(business_name)[:2]).upper()
+
+
+def _format_utc_offset(offset_minutes: int) -> str:
+    hours, minutes = divmod(abs(offset_minutes), 60)
+    sign = "\N{MINUS SIGN}" if offset_minutes < 0 else "+"
+    return f"UTC{sign}{hours}:{minutes:02}".removesuffix(":00")
+
+
+def _create_environment(lang: Language) -> Environment:
+    environment = Environment(
+        loader=FileSystemLoader(TEMPLATES_DIRECTORY),
+        autoescape=True,
+        auto_reload=False,
+        extensions=["jinja2.ext.i18n"],
+        lstrip_blocks=True,
+        trim_blocks=True,
+        undefined=StrictUndefined,
+    )
+    environment.filters.update(monogram=_get_monogram, utc_offset=_format_utc_offset)
+    environment.globals.update(
+        assets_version=ASSETS_VERSION,
+        gettext=TRANSLATIONS[lang].gettext,
+        lang=lang,
+        ngettext=TRANSLATIONS[lang].ngettext,
+        stylesheet=Markup(STYLESHEET),
+    )
+    return environment
+
+
+_ENVIRONMENTS = {lang: _create_environment(lang) for lang in Language}

@@ -1,0 +1,5 @@
+import { startLiveUpdates } from './liveUpdates.js';
+import { initializeViewer } from './viewer.js';
+
+initializeViewer();
+startLiveUpdates();
