@@ -1,3 +1,4 @@
+const timers = require('node:timers');
 require('react-native-gesture-handler/jestSetup');
 
 // Hermes lacks these constructors, so the tests must not rely on Node's.
@@ -15,3 +16,20 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalMock'));
+
+// Otherwise each icon loads its font and updates its state outside `act`.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+// FlashList renders no rows without measured sizes.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// A pending garbage collection timer must not keep the Jest worker alive.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  clearTimeout: timers.clearTimeout,
+  setInterval: timers.setInterval,
+  clearInterval: timers.clearInterval,
+});

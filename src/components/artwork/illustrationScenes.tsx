@@ -167,12 +167,26 @@ export function DocumentScene({ accent }: SceneProps) {
     <>
       <Plant x={262} y={222} scale={0.9} color={accent} />
       <Group x={142} y={104} rotation={-8}>
-        <Rect x={-70} width={124} height={116} rx={10} fill={accent} {...OUTLINE} />
+        <Rect
+          transform="translate(-70 0)"
+          width={124}
+          height={116}
+          rx={10}
+          fill={accent}
+          {...OUTLINE}
+        />
       </Group>
       <PetHead character={MASCOT_CAT} x={156} y={68} scale={0.9} rotation={5} />
-      <Rect x={92} y={98} width={128} height={126} rx={10} fill={white} {...OUTLINE} />
-      <Rect x={106} y={120} width={47} height={44} rx={7} fill={accent} />
-      <Rect x={159} y={120} width={47} height={44} rx={7} fill={yellow} />
+      <Rect
+        transform="translate(92 98)"
+        width={128}
+        height={126}
+        rx={10}
+        fill={white}
+        {...OUTLINE}
+      />
+      <Rect transform="translate(106 120)" width={47} height={44} rx={7} fill={accent} />
+      <Rect transform="translate(159 120)" width={47} height={44} rx={7} fill={yellow} />
       <PawPrint x={129.5} y={142} color={white} />
       <Sparkle x={182.5} y={142} scale={1.25} color={white} />
       <Stroke d="M109 180H203M109 193H186M109 206H156" color={MASCOT_CAT.coat.base} width={5.5} />
