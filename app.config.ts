@@ -7,8 +7,6 @@ const APPLICATION_ID = 'com.visitail.app';
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
 const LANGUAGES = ['en', 'fr', 'es'];
-const LIGHT_BACKGROUND = '#FFF5F7';
-const DARK_BACKGROUND = '#121212';
 const SPLASH_IMAGE = './assets/splash-icon.png';
 
 const permissionStrings = englishPermissions.ios;
@@ -37,7 +35,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
-      backgroundColor: LIGHT_BACKGROUND,
+      backgroundColor: '#FF85A2',
     },
     // Libraries and the project template declare these, and the app uses none of them.
     blockedPermissions: [
@@ -91,10 +89,12 @@ const config: ExpoConfig = {
       {
         image: SPLASH_IMAGE,
         imageWidth: 180,
-        backgroundColor: LIGHT_BACKGROUND,
-        dark: { image: SPLASH_IMAGE, backgroundColor: DARK_BACKGROUND },
+        backgroundColor: '#FFF5F7',
+        dark: { image: SPLASH_IMAGE, backgroundColor: '#121212' },
       },
     ],
+    // Without the scene life cycle, a build made with Xcode 27 terminates at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-iap',
     './plugins/withAndroidBackupRules.ts',
     ['./plugins/withAndroidAccentColor.ts', { light: '#A63A68', dark: '#FF9EB5' }],
