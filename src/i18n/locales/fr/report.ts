@@ -1,3 +1,24 @@
 import type { StringTable } from '../en';
 
-export const report: StringTable['report'] = {};
+export const report: StringTable['report'] = {
+  tasks: {
+    fed: 'Repas',
+    water: 'Eau fraîche',
+    walk: 'Promenade',
+    litter: 'Litière',
+    play: 'Jeu',
+    urination: 'Pipi',
+    defecation: 'Selles',
+    meds: 'Soins',
+    medication_given: 'Médicament donné',
+  },
+  attention: 'À surveiller : merci de lire la note',
+  attentionWithoutNote: 'À surveiller : merci de me contacter',
+  notGiven: 'Dose non donnée',
+  manualTimes: 'Horaires saisis par votre pet-sitter',
+  manualEndTime: 'Heure de fin saisie par votre pet-sitter',
+  since: 'Depuis {{time}}',
+  locationUnavailable: 'Position indisponible',
+  otherPets_one: '{{name}} et {{count}} autre',
+  otherPets_other: '{{name}} et {{count}} autres',
+};
