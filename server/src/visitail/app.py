@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -8,6 +9,7 @@ from pydantic.alias_generators import to_camel
 
 from visitail.body_limit import BodyLimitMiddleware
 from visitail.context import create_context
+from visitail.database import CONNECTION_POOL_SIZE
 from visitail.dependencies import Dependencies
 from visitail.error_handlers import add_error_handlers
 from visitail.errors import ErrorResponse
@@ -34,6 +36,7 @@ def create_app_without_context() -> FastAPI:
         separate_input_output_schemas=False,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
+    app.state.connection_semaphore = asyncio.Semaphore(CONNECTION_POOL_SIZE)
     app.add_middleware(BodyLimitMiddleware, limit_bytes_by_path=BODY_LIMIT_BYTES_BY_PATH)
     app.add_middleware(GZipMiddleware)
     add_error_handlers(app)

@@ -18,6 +18,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_POOL_SIZE = 15
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 
@@ -57,7 +58,8 @@ def create_database_engine(database_url: str) -> Engine:
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
         hide_parameters=True,
         pool_pre_ping=True,
-        pool_size=10,
+        pool_size=CONNECTION_POOL_SIZE,
+        max_overflow=5,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
     )
 

@@ -1,6 +1,6 @@
 """Parameter types through which FastAPI injects the context and the request's transaction."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from typing import Annotated
 
 from fastapi import Depends
@@ -19,7 +19,19 @@ async def _get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(_get_context)]
 
 
-def _begin_request_transaction(context: Context) -> Iterator[Session]:
+async def _reserve_connection(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Wait for pool capacity on the event loop instead of in a worker thread.
+
+    Otherwise a burst deadlocks: the waiting requests occupy every thread, and the requests that
+    hold a connection need a thread to finish.
+    """
+    async with connection.app.state.connection_semaphore:
+        yield
+
+
+def _begin_request_transaction(
+    context: Context, _: Annotated[None, Depends(_reserve_connection, scope="function")]
+) -> Iterator[Session]:
     with begin_transaction(context.engine) as session:
         yield session
 

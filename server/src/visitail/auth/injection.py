@@ -1,4 +1,4 @@
-from ipaddress import IPv6Address, IPv6Network
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -25,9 +25,10 @@ def _get_current_sitter(
 async def _get_client_ip(request: Request) -> str:
     """Return the IPv4 address, or the IPv6 /64 network, all of which one subscriber controls."""
     host = request.client.host if request.client else ""
-    if ":" not in host:
+    try:
+        address = IPv6Address(host)
+    except AddressValueError:
         return host
-    address = IPv6Address(host)
     return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
