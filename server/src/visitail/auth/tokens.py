@@ -10,12 +10,11 @@ from visitail.context import AppContext
 from visitail.errors import ApiError, ErrorCode
 
 TOKEN_LIFETIME = timedelta(days=90)
-_ALGORITHM = "HS256"
 
 
 def create_token(context: AppContext, sitter_id: UUID) -> str:
     claims = {"sub": str(sitter_id), "exp": context.clock.get_current_time() + TOKEN_LIFETIME}
-    return jwt.encode(claims, context.settings.token_signing_key.get_secret_value(), _ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(context))
 
 
 def authenticate_token(context: AppContext, session: Session, token: str) -> Sitter:
@@ -23,8 +22,7 @@ def authenticate_token(context: AppContext, session: Session, token: str) -> Sit
     try:
         claims = jwt.decode(
             token,
-            context.settings.token_signing_key.get_secret_value(),
-            algorithms=[_ALGORITHM],
+            _load_signing_key(context),
             # PyJWT reads the system time; `exp` is compared with the context's clock below.
             options={"require": ["sub", "exp"], "verify_exp": False},
         )
@@ -33,3 +31,7 @@ def authenticate_token(context: AppContext, session: Session, token: str) -> Sit
     if claims["exp"] <= context.clock.get_current_time().timestamp():
         raise ApiError(ErrorCode.INVALID_TOKEN, "The bearer token has expired")
     return get_sitter(session, UUID(claims["sub"]))
+
+
+def _load_signing_key(context: AppContext) -> jwt.Key:
+    return jwt.Key.load(context.settings.token_signing_key.get_secret_value(), "HS256")

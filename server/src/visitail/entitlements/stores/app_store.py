@@ -76,6 +76,7 @@ class _StatusResponse(ApiSchema):
 class AppStoreVerifier:
     def __init__(self, settings: AppStoreSettings, client: httpx.Client, clock: Clock) -> None:
         self._settings = settings
+        self._signing_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
         self._client = client
         self._clock = clock
 
@@ -147,8 +148,7 @@ class AppStoreVerifier:
             "aud": "appstoreconnect-v1",
             "bid": self._settings.bundle_id,
         }
-        private_key = self._settings.private_key.get_secret_value()
-        api_token = jwt.encode(claims, private_key, "ES256", {"kid": self._settings.key_id})
+        api_token = jwt.encode(claims, self._signing_key, headers={"kid": self._settings.key_id})
         headers = {"Authorization": f"Bearer {api_token}"}
         return send_request(self._client, self._client.build_request("GET", url, headers=headers))
 

@@ -1,5 +1,6 @@
 """Verifies purchases with the Google Play Developer API."""
 
+import hashlib
 import logging
 import re
 from datetime import timedelta
@@ -83,6 +84,7 @@ class _ProductPurchase(ApiSchema):
 class GooglePlayVerifier:
     def __init__(self, settings: GooglePlaySettings, client: httpx.Client, clock: Clock) -> None:
         self._settings = settings
+        self._signing_key = jwt.Key.load(settings.private_key.get_secret_value(), "RS256")
         self._client = client
         self._clock = clock
         self._purchases_url = (
@@ -188,7 +190,7 @@ class GooglePlayVerifier:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self._settings.private_key.get_secret_value(), "RS256"),
+            "assertion": jwt.encode(claims, self._signing_key),
         }
         request = self._client.build_request("POST", self._settings.token_url, data=form)
         token = parse_response(send_request(self._client, request), _AccessToken)
