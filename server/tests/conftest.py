@@ -4,13 +4,14 @@ import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 from redis import Redis
+from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from dev import backends
 from dev.fake_store import FakeStoreVerifier
 from tests.support.clock import ManualClock
+from tests.support.sign_in import SignInClient
 from visitail.accounts.models import Sitter
 from visitail.app import create_app
-from visitail.auth.codes import generate_random_code
 from visitail.auth.tokens import create_token
 from visitail.database import begin_transaction, create_database_engine
 from visitail.dependencies import Dependencies
@@ -109,8 +110,17 @@ def store_verifiers(clock):
 
 
 @pytest.fixture
-def dependencies(clock, store_verifiers):
-    return Dependencies(clock, store_verifiers, generate_random_code)
+def issued_codes():
+    return []
+
+
+@pytest.fixture
+def dependencies(clock, store_verifiers, issued_codes):
+    def generate_sequential_code(_email):
+        issued_codes.append(str(739104 + len(issued_codes)))
+        return issued_codes[-1]
+
+    return Dependencies(clock, store_verifiers, generate_sequential_code)
 
 
 @pytest.fixture
@@ -130,6 +140,12 @@ def context(app):
 def api_client(app):
     with TestClient(app, client=("192.0.2.1", 50000)) as client:
         yield client
+
+
+@pytest.fixture
+def sign_in_client(app, issued_codes):
+    with TestClient(ProxyHeadersMiddleware(app, trusted_hosts="*")) as client:
+        yield SignInClient(client, issued_codes)
 
 
 @pytest.fixture

@@ -1,0 +1,140 @@
+"""Runs `visitail.main` under uvicorn and Celery, configured only by environment variables."""
+
+import os
+import re
+import subprocess
+import sys
+import time
+from contextlib import ExitStack
+
+import httpx
+import pytest
+
+from dev.smtp_sink import create_smtp_sink
+from tests.support.sign_in import EMAIL
+from tests.support.tcp_proxy import LOOPBACK_ADDRESS, TcpProxy, find_free_port
+from visitail.clock import SystemClock
+
+WAIT_TIMEOUT_SECONDS = 90
+
+
+def wait_until(condition):
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not condition():
+        assert time.monotonic() < deadline, f"condition not met within {WAIT_TIMEOUT_SECONDS} s"
+        time.sleep(0.05)
+
+
+@pytest.fixture
+def clock():
+    return SystemClock()
+
+
+@pytest.fixture
+def settings_overrides():
+    return {"smtp_port": find_free_port()}
+
+
+@pytest.fixture
+def exit_stack():
+    with ExitStack() as stack:
+        yield stack
+
+
+@pytest.fixture
+def redis_proxy(redis_url, exit_stack):
+    return exit_stack.enter_context(TcpProxy(redis_url, default_port=6379))
+
+
+@pytest.fixture
+def log_path(tmp_path):
+    return tmp_path / "process.log"
+
+
+@pytest.fixture
+def start_process(context, redis_proxy, log_path, exit_stack):
+    settings = context.settings
+    environment = {
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": redis_proxy.url,
+        "PUBLIC_BASE_URL": settings.public_base_url,
+        "TOKEN_SIGNING_KEY": settings.token_signing_key.get_secret_value(),
+        "HASH_KEY": settings.hash_key.get_secret_value(),
+        "MAIL_SENDER": str(settings.mail_sender),
+        "SMTP_HOST": settings.smtp_host,
+        "SMTP_PORT": str(settings.smtp_port),
+        "SMTP_SECURITY": "none",
+        "STORAGE_DIRECTORY": str(settings.storage_directory),
+    }
+
+    def start_process(command, ready_message):
+        process = subprocess.Popen(
+            [sys.executable, "-m", *command.split()],
+            # Outside the server directory, the dev package cannot be imported.
+            cwd=log_path.parent,
+            env=os.environ | environment,
+            stdout=exit_stack.enter_context(log_path.open("w")),
+            stderr=subprocess.STDOUT,
+        )
+        exit_stack.enter_context(process)
+        exit_stack.callback(process.kill)
+        wait_until(lambda: ready_message in log_path.read_text() or process.poll() is not None)
+        assert process.poll() is None, log_path.read_text()
+
+    return start_process
+
+
+@pytest.fixture
+def worker_process(start_process):
+    start_process("celery -A visitail.main:celery worker --pool=solo --without-mingle", "ready.")
+
+
+@pytest.fixture
+def start_smtp_sink(settings, exit_stack):
+    def start_smtp_sink():
+        mails = []
+        sink = create_smtp_sink(settings.smtp_host, settings.smtp_port, mails.append)
+        sink.start()
+        exit_stack.callback(sink.stop)
+        return mails
+
+    return start_smtp_sink
+
+
+def test_access_log_holds_no_client_ip_or_journal_url(start_process, log_path):
+    port = find_free_port()
+    start_process(f"uvicorn visitail.main:app --port={port}", "Uvicorn running")
+
+    httpx.get(f"http://{LOOPBACK_ADDRESS}:{port}/j/{'ab' * 16}", timeout=WAIT_TIMEOUT_SECONDS)
+
+    [request_line] = re.findall(r".*GET.*", log_path.read_text())
+    assert request_line.endswith('uvicorn.access: "GET /j/[token] HTTP/1.1" 404')
+
+
+@pytest.mark.usefixtures("worker_process")
+def test_worker_delivers_mail_after_an_smtp_outage_without_logging_it(
+    sign_in_client, start_smtp_sink, log_path
+):
+    code = sign_in_client.obtain_code()
+    wait_until(lambda: "Retry in" in log_path.read_text())
+
+    mails = start_smtp_sink()
+    wait_until(lambda: "succeeded" in log_path.read_text())
+
+    assert [mail.code for mail in mails] == [code]
+    assert not re.search(rf"{EMAIL}|\b{code}\b", log_path.read_text())
+
+
+@pytest.mark.usefixtures("worker_process")
+def test_worker_resumes_after_a_redis_outage(
+    sign_in_client, start_smtp_sink, redis_proxy, log_path
+):
+    mails = start_smtp_sink()
+    redis_proxy.start_outage()
+    wait_until(lambda: "Connection to broker lost" in log_path.read_text())
+    code = sign_in_client.obtain_code()
+
+    redis_proxy.end_outage()
+    wait_until(lambda: mails)
+
+    assert mails[0].code == code
