@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 
 // The Hermes compiler has no build for Arm Linux.
 const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'arm64');
 
-execFileSync(
+const { status } = spawnSync(
   process.execPath,
   [
     require.resolve('expo/bin/cli'),
@@ -15,3 +15,4 @@ execFileSync(
   ],
   { stdio: 'inherit' }
 );
+process.exitCode = status ?? 1;
