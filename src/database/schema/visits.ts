@@ -45,6 +45,9 @@ export const visits = sqliteTable(
     uniqueIndex('visits_one_in_progress_per_stay')
       .on(table.stayId)
       .where(sql`status = 'in_progress'`),
+    index('visits_without_place_label')
+      .on(table.startedAt)
+      .where(sql`lat is not null and place_label is null`),
     check('visits_time_order', sql`ended_at >= started_at`),
   ]
 );

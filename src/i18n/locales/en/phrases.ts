@@ -1,1 +1,24 @@
-export const phrases = {};
+/** In display order. No phrase agrees with the gender or the number of the pets or the sitter. */
+export const phrases = {
+  allWell: 'All is well',
+  cuddles: 'Lots of cuddles',
+  doorLocked: 'Door locked',
+  goodAppetite: 'Great appetite today',
+  warmWelcome: 'I got a warm welcome',
+  goodWalk: 'We had a lovely walk',
+  playtime: 'We played a lot',
+  highEnergy: 'Lots of energy today',
+  calmVisit: 'A calm, quiet visit',
+  napTime: 'It was nap time when I left',
+  treats: 'I gave a few treats',
+  pawsWiped: 'Paws wiped after the walk',
+  shortWalk: 'A shorter walk because of the weather',
+  lowAppetite: 'Less appetite than usual',
+  lowEnergy: 'Less energy than usual',
+  accident: 'I cleaned up a little accident',
+  vomit: 'I found some vomit and cleaned it up',
+  lowFood: 'Food is running low',
+  lowLitter: 'Litter is running low',
+  homeInOrder: 'Everything is fine at home',
+  callRequest: 'Please call me when you can',
+};

@@ -1,1 +1,118 @@
-export const visit = {};
+export const visit = {
+  startRefusals: {
+    stay_ended: 'This stay has ended. Extend its dates to start another visit.',
+    visit_limit_reached: 'A stay holds up to {{maxVisits}} visits. Create a new stay to continue.',
+    stay_too_long:
+      'Starting today would make this stay longer than {{maxDays}} days. Check its dates and your phone’s date.',
+    stay_not_found: 'This stay no longer exists.',
+  },
+  findingLocation: 'Finding location…',
+  locationUnavailable: 'Location unavailable',
+  manualTimes: 'Entered by you',
+  petNotes: 'Pet notes',
+  finish: 'Finish visit',
+  overdue: {
+    message: 'Forgot to finish?',
+    action: 'Set the end time',
+  },
+  tasks: {
+    title: 'Tasks',
+    repeat: 'Same as last visit',
+    more: 'More',
+    moreTitle: 'More tasks',
+    customLabel: 'Your own task',
+    customExample: 'Plants watered',
+    customHint: 'Write it {{inLanguage}}. It’s remembered for this client.',
+    add: 'Add task',
+    labelRequired: 'Enter a name for the task.',
+    limitReached: 'A visit holds up to {{max}} of your own tasks. Untick one first.',
+    labels: {
+      fed: 'Fed',
+      water: 'Water',
+      walk: 'Walk',
+      litter: 'Litter',
+      play: 'Play',
+      urination: 'Pee',
+      defecation: 'Poo',
+      meds: 'Meds',
+      medication_given: 'Medication given',
+    },
+  },
+  medication: {
+    title: 'Medication',
+    progress: '{{answered}} of {{total}}',
+    lastGiven: 'Last given {{time}}',
+    lastGivenToday: 'Last given today, {{time}}',
+    neverGiven: 'No earlier dose recorded',
+    answers: {
+      given: 'Given',
+      not_given: 'Not given',
+      not_due: 'Not due this visit',
+    },
+    limitReached:
+      'A visit holds up to {{max}} medication records. Mark this one as not due and mention it in the note.',
+    promptTitle: 'Was the medication given?',
+    promptSubtitle: 'The owner sees “Given” and “Not given”.',
+  },
+  note: {
+    label: 'Note',
+    title: 'Note for {{ownerName}}',
+    placeholder: 'How did it go?',
+    tooLong_one: 'The note is {{count}} character too long. Shorten it to fit the card.',
+    tooLong_other: 'The note is {{count}} characters too long. Shorten it to fit the card.',
+    shortenFirst: 'Shorten the note to {{max}} characters first.',
+    allPhrases: 'All phrases',
+    phrasesSubtitle: 'Added to the note {{inLanguage}}.',
+  },
+  inLanguage: {
+    en: 'in English',
+    fr: 'in French',
+    es: 'in Spanish',
+  },
+  attention: {
+    label: 'Needs your attention',
+    description: 'Alerts the owner at the top of the card.',
+    advice: 'Explain in the note. If it’s urgent, call.',
+    call: 'Call {{ownerName}}',
+  },
+  menu: {
+    title: 'This visit',
+    correctTimes: 'Correct times',
+  },
+  removal: {
+    in_progress: {
+      action: 'Discard visit',
+      title: 'Discard this visit?',
+      success: 'Visit discarded',
+    },
+    finished: {
+      action: 'Delete visit',
+      title: 'Delete this visit?',
+      success: 'Visit deleted',
+    },
+    message: 'Its tasks, medication records, photos and note are removed for good.',
+  },
+  times: {
+    addTitle: 'Add a past visit',
+    add: 'Add visit',
+    start: {
+      date: 'Start date',
+      time: 'Start time',
+    },
+    end: {
+      date: 'End date',
+      time: 'End time',
+    },
+    capturedStart: 'Started {{time}}',
+    capturedStartHint: 'Recorded on the spot, so it can’t be changed.',
+    duration: 'Duration: {{duration}}',
+    disclosure: 'The owner sees these times marked “entered by the sitter”.',
+    errors: {
+      in_future: 'This is in the future.',
+      end_before_start:
+        'The end is before the start. If the visit ran past midnight, change the end date.',
+      outside_stay: 'Choose a day of the stay: {{dateRange}}.',
+      overlap: 'This overlaps another visit of this stay.',
+    },
+  },
+};

@@ -1,3 +1,25 @@
 import type { StringTable } from '../en';
 
-export const phrases: StringTable['phrases'] = {};
+export const phrases: StringTable['phrases'] = {
+  allWell: 'Todo va bien',
+  cuddles: 'Muchos mimos',
+  doorLocked: 'Puerta cerrada con llave',
+  goodAppetite: 'Muy buen apetito hoy',
+  warmWelcome: 'He tenido un gran recibimiento',
+  goodWalk: 'Hemos dado un buen paseo',
+  playtime: 'Hemos jugado mucho',
+  highEnergy: 'Mucha energía hoy',
+  calmVisit: 'Una visita muy tranquila',
+  napTime: 'Cuando me fui, era la hora de la siesta',
+  treats: 'He repartido algunos premios',
+  pawsWiped: 'Patas limpias después del paseo',
+  shortWalk: 'Paseo más corto por el mal tiempo',
+  lowAppetite: 'Menos apetito de lo habitual',
+  lowEnergy: 'Menos energía de lo habitual',
+  accident: 'He limpiado un pequeño accidente',
+  vomit: 'He encontrado vómito y lo he limpiado',
+  lowFood: 'Queda poca comida',
+  lowLitter: 'Queda poca arena',
+  homeInOrder: 'Todo está en orden en casa',
+  callRequest: 'Por favor, llámame cuando puedas',
+};

@@ -1,3 +1,25 @@
 import type { StringTable } from '../en';
 
-export const phrases: StringTable['phrases'] = {};
+export const phrases: StringTable['phrases'] = {
+  allWell: 'Tout va bien',
+  cuddles: 'Beaucoup de câlins',
+  doorLocked: 'Porte fermée à clé',
+  goodAppetite: 'Très bon appétit aujourd’hui',
+  warmWelcome: 'J’ai eu droit à un bel accueil',
+  goodWalk: 'Nous avons fait une belle promenade',
+  playtime: 'Nous avons beaucoup joué',
+  highEnergy: 'Beaucoup d’énergie aujourd’hui',
+  calmVisit: 'Une visite tout en douceur',
+  napTime: 'C’était l’heure de la sieste à mon départ',
+  treats: 'J’ai donné quelques friandises',
+  pawsWiped: 'Pattes essuyées après la promenade',
+  shortWalk: 'Promenade écourtée à cause de la météo',
+  lowAppetite: 'Moins d’appétit que d’habitude',
+  lowEnergy: 'Moins d’énergie que d’habitude',
+  accident: 'J’ai nettoyé un petit accident',
+  vomit: 'J’ai trouvé du vomi et je l’ai nettoyé',
+  lowFood: 'Il ne reste plus beaucoup de nourriture',
+  lowLitter: 'Il ne reste plus beaucoup de litière',
+  homeInOrder: 'Tout est en ordre à la maison',
+  callRequest: 'Merci de m’appeler dès que possible',
+};

@@ -1,0 +1,26 @@
+import { deleteOrphanFileRows, listOrphanFiles } from '@/database/queries/orphanFileQueries';
+import type { RelativePath } from '@/domain/types';
+import type { AccountScope } from '@/services/accountScope';
+
+// A file and its row cannot change in one transaction. Its path is listed in `orphan_files` for as
+// long as the file may exist without the row, so that the next launch can complete the cleanup.
+
+/** Never rejects: after a failure, `paths` stay listed for the next launch. */
+export async function deleteOrphanFiles(
+  { database, fileStorage }: AccountScope,
+  paths: RelativePath[]
+): Promise<void> {
+  for (const path of paths) {
+    try {
+      await fileStorage.deleteFile(path);
+      deleteOrphanFileRows(database, [path]);
+    } catch (error) {
+      console.warn('Deleting an orphan file failed', error);
+    }
+  }
+}
+
+/** Call it only at launch: later, the list also holds the files of imports in progress. */
+export function deleteAllOrphanFiles(scope: AccountScope): Promise<void> {
+  return deleteOrphanFiles(scope, listOrphanFiles(scope.database));
+}
