@@ -7,7 +7,7 @@ import {
 import { useAccountScope } from '@/providers/AccountScopeContext';
 import type { AccountScope } from '@/services/accountScope';
 
-/** Runs a service that writes. `createQueryClient` refreshes the queries and reports a failure. */
+/** Runs a service that writes. Queries are read again afterwards, and a failure shows a toast. */
 export function useAccountMutation<Result, Variables = void>(
   runService: (scope: AccountScope, variables: Variables) => Result | Promise<Result>,
   options?: Omit<UseMutationOptions<Result, Error, Variables>, 'mutationFn'>

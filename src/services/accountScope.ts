@@ -20,3 +20,8 @@ export function getAccountDatabaseName(sitterId: string): string {
 export function getAccountDirectory(sitterId: string): RelativePath {
   return `accounts/${sitterId}`;
 }
+
+/** Holds the client's pet photos and visit photos, so that deleting it removes them all. */
+export function getClientDirectory(sitterId: string, clientId: string): RelativePath {
+  return `${getAccountDirectory(sitterId)}/clients/${clientId}`;
+}

@@ -3,6 +3,7 @@ import { billing } from './billing';
 import { card } from './card';
 import { clients } from './clients';
 import { common } from './common';
+import { errors } from './errors';
 import { formats } from './formats';
 import { journal } from './journal';
 import { pdf } from './pdf';
@@ -20,6 +21,7 @@ export const en = {
   card,
   clients,
   common,
+  errors,
   formats,
   journal,
   pdf,
