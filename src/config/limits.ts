@@ -4,6 +4,8 @@ export const MAX_FREE_CLIENT_COUNT = 1;
 
 export const MAX_PETS_PER_CLIENT = 12;
 export const MAX_PET_NAME_LENGTH = 40;
+export const MAX_PET_NOTES_LENGTH = 1000;
+export const MAX_MEDICATIONS_PER_PET = 8;
 export const MAX_MEDICATION_NAME_LENGTH = 24;
 export const MAX_DOSE_LENGTH = 20;
 

@@ -17,8 +17,11 @@ export type StackRoutes = {
   /** Edits the client when `clientId` is given. */
   ClientForm: { clientId?: string };
   ClientDetail: { clientId: string };
-  /** Edits `stayId`, or creates a stay with the pets and schedule of `repeatedStayId`. */
-  StayForm: { clientId: string; stayId?: string; repeatedStayId?: string };
+  /**
+   * Edits `stayId`, and reopens it when `isExtension` is set. Otherwise creates a stay, with the
+   * pets and schedule of `repeatedStayId` when that is given.
+   */
+  StayForm: { clientId: string; stayId?: string; isExtension?: boolean; repeatedStayId?: string };
   StayDetail: { stayId: string };
   StayPdf: { stayId: string };
   VisitLog: { visitId: string };

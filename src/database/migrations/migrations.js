@@ -4,13 +4,15 @@ import journal from './meta/_journal.json';
 import m0000 from './0000_initial_schema.sql';
 import m0001 from './0001_colorful_kitty_pryde.sql';
 import m0002 from './0002_round_omega_sentinel.sql';
+import m0003 from './0003_short_forge.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
 m0001,
-m0002
+m0002,
+m0003
     }
   }
   

@@ -4,18 +4,22 @@ import { sitters } from './sitters';
 
 import type { Channel, Language, Species } from '@/domain/types';
 
-export const clients = sqliteTable('clients', {
-  id: text('id').primaryKey(),
-  sitterId: text('sitter_id')
-    .notNull()
-    .references(() => sitters.id),
-  ownerName: text('owner_name').notNull(),
-  phone: text('phone').notNull(),
-  channel: text('channel').$type<Channel>().notNull(),
-  lang: text('lang').$type<Language>().notNull(),
-  createdAt: integer('created_at').notNull(),
-  deletedAt: integer('deleted_at'),
-});
+export const clients = sqliteTable(
+  'clients',
+  {
+    id: text('id').primaryKey(),
+    sitterId: text('sitter_id')
+      .notNull()
+      .references(() => sitters.id),
+    ownerName: text('owner_name').notNull(),
+    phone: text('phone').notNull(),
+    channel: text('channel').$type<Channel>().notNull(),
+    lang: text('lang').$type<Language>().notNull(),
+    createdAt: integer('created_at').notNull(),
+    deletedAt: integer('deleted_at'),
+  },
+  (table) => [index('clients_deleted_at').on(table.deletedAt)]
+);
 
 export const pets = sqliteTable(
   'pets',

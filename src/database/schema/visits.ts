@@ -42,6 +42,9 @@ export const visits = sqliteTable(
   (table) => [
     index('visits_stay_id_started_at').on(table.stayId, table.startedAt),
     index('visits_started_at').on(table.startedAt),
+    index('visits_unsent_card')
+      .on(table.endedAt)
+      .where(sql`card_sent_at IS NULL`),
     uniqueIndex('visits_one_in_progress_per_stay')
       .on(table.stayId)
       .where(sql`status = 'in_progress'`),

@@ -1,6 +1,8 @@
 export const formats = {
   datePatterns: {
     weekday: 'EEE',
+    fullWeekday: 'EEEE',
+    month: 'MMM',
     monthDay: 'MMM d',
     short: 'EEE, MMM d',
     long: 'EEEE, MMMM d',

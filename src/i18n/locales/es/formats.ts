@@ -3,6 +3,8 @@ import type { StringTable } from '../en';
 export const formats: StringTable['formats'] = {
   datePatterns: {
     weekday: 'EEE',
+    fullWeekday: 'EEEE',
+    month: 'MMM',
     monthDay: 'd MMM',
     short: 'EEE, d MMM',
     long: "EEEE, d 'de' MMMM",

@@ -1,3 +1,73 @@
 import type { StringTable } from '../en';
 
-export const stays: StringTable['stays'] = {};
+export const stays: StringTable['stays'] = {
+  title: 'Estancia',
+  status: { planned: 'Prevista', active: 'Activa', ended: 'Terminada' },
+  dayProgress: 'día {{dayNumber}} de {{dayCount}}',
+  dayCount_one: '{{count}} día',
+  dayCount_other: '{{count}} días',
+  visitCount_one: '{{count}} visita',
+  visitCount_other: '{{count}} visitas',
+  newStay: 'Nueva estancia',
+  startVisit: 'Iniciar visita',
+  continueVisit: 'Continuar visita',
+  openVisit: 'Abrir visita',
+  exportPdf: 'Exportar PDF',
+  exportDisabled: 'Termina una visita para exportar el PDF.',
+  changeDates: 'Cambiar fechas',
+  changeDatesHint: 'También las mascotas y la frecuencia',
+  addPastVisit: 'Añadir una visita pasada',
+  repeatStay: 'Repetir',
+  extendStay: 'Prolongar',
+  openClient: 'Ver cliente',
+  endStay: 'Terminar estancia',
+  deleteStay: 'Eliminar estancia',
+  deleted: 'Estancia eliminada',
+  endDialog: {
+    title: '¿Terminar esta estancia?',
+    message: 'No habrá más visitas previstas. Un diario compartido sigue abierto 72 horas más.',
+    messageInProgress:
+      'Aún podrás terminar la visita en curso. Un diario compartido sigue abierto 72 horas más.',
+  },
+  deleteDialog: {
+    title: '¿Eliminar esta estancia?',
+    message:
+      'Se eliminarán sus visitas y fotos, y se revocará el enlace del diario. No se puede deshacer.',
+  },
+  noVisits: {
+    title: 'Aún no hay visitas',
+    message: 'Cada visita aparecerá aquí con sus fotos y su informe.',
+  },
+  timeline: {
+    inProgress: 'En curso',
+    cardSent: 'Enviado',
+    cardNotSent: 'Sin enviar',
+    needsAttention: 'Requiere atención',
+    notGiven: 'Medicación no administrada',
+    manualTime: 'Indicado por el cuidador',
+  },
+  form: {
+    editTitle: 'Editar estancia',
+    startDate: 'Fecha de inicio',
+    endDate: 'Fecha de fin',
+    pets: 'Mascotas incluidas',
+    visitsPerDay: 'Visitas al día',
+    weekdays: 'Días de visita',
+    save: 'Guardar estancia',
+    reopens: 'Al guardar, la estancia se reabre hasta su fecha de fin.',
+    noPets: {
+      title: 'Añade primero una mascota',
+      message: 'Una estancia necesita al menos una mascota que cuidar.',
+    },
+  },
+  errors: {
+    noPets: 'Elige al menos una mascota.',
+    endBeforeStart: 'La fecha de fin no puede ser anterior a la de inicio.',
+    endInPast: 'Elige una fecha de fin que no haya pasado.',
+    tooManyDays: 'Una estancia puede durar hasta {{max}} días.',
+    tooManyVisits: 'Una estancia admite hasta {{max}} visitas. Acórtala o planifica menos visitas.',
+    noVisitDays: 'Elige al menos un día que caiga dentro de la estancia.',
+    visitBeforeStart: 'Hay una visita el {{date}}. La estancia no puede empezar después.',
+    visitAfterEnd: 'Hay una visita el {{date}}. La estancia no puede terminar antes.',
+  },
+};

@@ -1,3 +1,36 @@
 import type { StringTable } from '../en';
 
-export const today: StringTable['today'] = {};
+export const today: StringTable['today'] = {
+  title: 'Hoy',
+  visitsDone_one: '{{finished}} de {{count}} visita hecha',
+  visitsDone_other: '{{finished}} de {{count}} visitas hechas',
+  sections: {
+    upNext: 'Pendientes',
+    done: 'Hechas',
+    notDue: 'Sin visita hoy',
+    justEnded: 'Recién terminadas',
+    startingSoon: 'Empiezan pronto',
+  },
+  inProgress: 'En curso · {{duration}}',
+  startedAt: 'Inicio: {{time}}',
+  overdue: { message: '¿Olvidaste terminarla?', action: 'Indicar hora de fin' },
+  unsentCard: 'Falta enviar el informe de {{name}}',
+  send: 'Enviar',
+  showMoreCards_one: 'Ver {{count}} informe más sin enviar',
+  showMoreCards_other: 'Ver {{count}} informes más sin enviar',
+  progress: '{{finished}} de {{expected}}',
+  lastVisit: 'última: {{time}}',
+  nextVisit: 'próxima visita: {{date}}',
+  tomorrow: 'mañana',
+  startVisit: 'Iniciar',
+  pdf: 'PDF',
+  startVisitFor: 'Iniciar visita: {{pets}}',
+  continueVisitFor: 'Continuar visita: {{pets}}',
+  exportPdfFor: 'Exportar PDF: {{pets}}',
+  openStay: 'Abrir estancia: {{pets}}',
+  noStays: {
+    title: 'Nada previsto esta semana',
+    message: 'Planifica una estancia y sus visitas te esperarán aquí cada día.',
+    chooseClient: 'Elegir un cliente',
+  },
+};

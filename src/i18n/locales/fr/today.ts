@@ -1,3 +1,36 @@
 import type { StringTable } from '../en';
 
-export const today: StringTable['today'] = {};
+export const today: StringTable['today'] = {
+  title: 'Aujourd’hui',
+  visitsDone_one: 'visites faites : {{finished}}/{{count}}',
+  visitsDone_other: 'visites faites : {{finished}}/{{count}}',
+  sections: {
+    upNext: 'À faire',
+    done: 'Fait',
+    notDue: 'Pas de visite aujourd’hui',
+    justEnded: 'Séjours terminés',
+    startingSoon: 'Bientôt',
+  },
+  inProgress: 'En cours · {{duration}}',
+  startedAt: 'Début : {{time}}',
+  overdue: { message: 'Visite déjà terminée ?', action: 'Saisir l’heure de fin' },
+  unsentCard: '{{name}} : compte rendu à envoyer',
+  send: 'Envoyer',
+  showMoreCards_one: 'Voir {{count}} autre compte rendu',
+  showMoreCards_other: 'Voir {{count}} autres comptes rendus',
+  progress: '{{finished}} sur {{expected}}',
+  lastVisit: 'dernière à {{time}}',
+  nextVisit: 'prochaine visite {{date}}',
+  tomorrow: 'demain',
+  startVisit: 'Démarrer',
+  pdf: 'PDF',
+  startVisitFor: 'Démarrer la visite : {{pets}}',
+  continueVisitFor: 'Reprendre la visite : {{pets}}',
+  exportPdfFor: 'Exporter le PDF : {{pets}}',
+  openStay: 'Ouvrir le séjour : {{pets}}',
+  noStays: {
+    title: 'Rien de prévu cette semaine',
+    message: 'Planifiez un séjour : ses visites vous attendront ici chaque jour.',
+    chooseClient: 'Choisir un client',
+  },
+};

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { StayLink } from './StayLink';
+
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { isVisitOverdue, type AgendaVisit } from '@/domain/agenda';
+import { getDurationMinutes, toLocalDate } from '@/domain/time';
+import type { EpochMs } from '@/domain/types';
+import { getVisitDate, getVisitStart } from '@/domain/visitTimes';
+import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
+import { formatClockTime, formatDateTime, formatDuration, formatPetNames } from '@/i18n/formatters';
+
+interface VisitInProgressCardProps {
+  entry: AgendaVisit;
+  currentTime: EpochMs;
+}
+
+export function VisitInProgressCard({ entry, currentTime }: VisitInProgressCardProps) {
+  const { t } = useTranslation();
+  const locale = useInterfaceLocale();
+  const navigation = useNavigation();
+  const { visit, pets } = entry;
+
+  const duration = formatDuration(
+    getDurationMinutes(visit.startedAt, currentTime),
+    locale.language
+  );
+  const formatStart =
+    getVisitDate(visit) === toLocalDate(currentTime) ? formatClockTime : formatDateTime;
+  const startText = t('today.startedAt', { time: formatStart(getVisitStart(visit), locale) });
+
+  return (
+    <Card variant="tinted">
+      <StayLink
+        details={entry}
+        overline={t('today.inProgress', { duration })}
+        description={visit.placeLabel ? `${startText} · ${visit.placeLabel}` : startText}
+      />
+      {isVisitOverdue(visit, currentTime) && (
+        <Banner
+          tone="warning"
+          icon="time"
+          message={t('today.overdue.message')}
+          action={{
+            label: t('today.overdue.action'),
+            onPress: () =>
+              navigation.navigate('VisitTimes', { stayId: visit.stayId, visitId: visit.id }),
+          }}
+        />
+      )}
+      <Button
+        label={t('stays.continueVisit')}
+        aria-label={t('today.continueVisitFor', { pets: formatPetNames(pets, locale.language) })}
+        onPress={() => navigation.navigate('VisitLog', { visitId: visit.id })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,115 @@
+import { countVisitsDueOn } from './staySchedule';
+import { getStayEndInstant, getStayStatus } from './stayStatus';
+import { HOUR_MS, toLocalDate } from './time';
+import type { EpochMs, StayDetails, StayStatus, Visit } from './types';
+
+/** How long an unsent card and an ended stay remain on Today. */
+export const REMINDER_DURATION_MS = 72 * HOUR_MS;
+export const UPCOMING_DAY_COUNT = 7;
+const OVERDUE_VISIT_DURATION_MS = 4 * HOUR_MS;
+
+export interface AgendaStay extends StayDetails {
+  lastVisitStartedAt: EpochMs | null;
+}
+
+export interface AgendaRecords {
+  stays: AgendaStay[];
+  visitsInProgress: Visit[];
+  /** Oldest first. */
+  visitsStartedToday: Visit[];
+  visitsWithUnsentCard: Visit[];
+}
+
+export interface StayProgress extends AgendaStay {
+  status: StayStatus;
+  visitInProgress: Visit | null;
+  /** The finished visits that started today, oldest first. */
+  finishedVisits: Visit[];
+  /** The visits scheduled for today, or those started today if there are more. */
+  expectedVisitCount: number;
+}
+
+export interface AgendaVisit extends StayDetails {
+  visit: Visit;
+}
+
+/** In display order. */
+const SECTION_NAMES = ['upNext', 'done', 'notDue', 'justEnded', 'startingSoon'] as const;
+export type AgendaSectionName = (typeof SECTION_NAMES)[number];
+
+export interface Agenda {
+  visitsInProgress: AgendaVisit[];
+  unsentCards: AgendaVisit[];
+  /** Only the sections that have a stay. */
+  sections: { name: AgendaSectionName; stays: StayProgress[] }[];
+  finishedVisitCount: number;
+  expectedVisitCount: number;
+}
+
+/** True when the sitter has probably forgotten to finish the visit. */
+export function isVisitOverdue(visit: Visit, currentTime: EpochMs): boolean {
+  return currentTime - visit.startedAt >= OVERDUE_VISIT_DURATION_MS;
+}
+
+function getStayProgress(
+  agendaStay: AgendaStay,
+  records: AgendaRecords,
+  currentTime: EpochMs
+): StayProgress {
+  const { stay, lastVisitStartedAt } = agendaStay;
+  const status = getStayStatus(stay, lastVisitStartedAt !== null, currentTime);
+  const startedVisits = records.visitsStartedToday.filter((visit) => visit.stayId === stay.id);
+  const dueVisitCount = status === 'active' ? countVisitsDueOn(stay, toLocalDate(currentTime)) : 0;
+  return {
+    ...agendaStay,
+    status,
+    visitInProgress: records.visitsInProgress.find((visit) => visit.stayId === stay.id) ?? null,
+    finishedVisits: startedVisits.filter((visit) => visit.status === 'finished'),
+    expectedVisitCount: Math.max(dueVisitCount, startedVisits.length),
+  };
+}
+
+function selectSection(progress: StayProgress, currentTime: EpochMs): AgendaSectionName | null {
+  if (progress.visitInProgress) return null;
+  if (progress.status === 'planned') return 'startingSoon';
+  if (progress.status === 'ended') {
+    const isRecent = currentTime - getStayEndInstant(progress.stay) < REMINDER_DURATION_MS;
+    return isRecent && progress.lastVisitStartedAt !== null ? 'justEnded' : null;
+  }
+  if (progress.expectedVisitCount === 0) return 'notDue';
+  return progress.finishedVisits.length < progress.expectedVisitCount ? 'upNext' : 'done';
+}
+
+/** The least recently visited stay comes first, which repeats the order of the previous day. */
+function compareStays(first: AgendaStay, second: AgendaStay): number {
+  return (
+    (first.lastVisitStartedAt ?? 0) - (second.lastVisitStartedAt ?? 0) ||
+    first.stay.startDate.localeCompare(second.stay.startDate) ||
+    first.client.createdAt - second.client.createdAt
+  );
+}
+
+function joinStays(visits: Visit[], stays: AgendaStay[]): AgendaVisit[] {
+  return visits.flatMap((visit) =>
+    stays.filter(({ stay }) => stay.id === visit.stayId).map((details) => ({ ...details, visit }))
+  );
+}
+
+export function buildAgenda(records: AgendaRecords, currentTime: EpochMs): Agenda {
+  const stays = records.stays
+    .map((stay) => getStayProgress(stay, records, currentTime))
+    .sort(compareStays);
+  const sections = SECTION_NAMES.map((name) => ({
+    name,
+    stays: stays.filter((progress) => selectSection(progress, currentTime) === name),
+  }));
+  return {
+    visitsInProgress: joinStays(records.visitsInProgress, records.stays).sort(
+      (first, second) => second.visit.startedAt - first.visit.startedAt
+    ),
+    unsentCards: joinStays(records.visitsWithUnsentCard, records.stays),
+    sections: sections.filter((section) => section.stays.length > 0),
+    finishedVisitCount: stays.reduce((sum, stay) => sum + stay.finishedVisits.length, 0),
+    expectedVisitCount: stays.reduce((sum, stay) => sum + stay.expectedVisitCount, 0),
+  };
+}
