@@ -1,15 +1,18 @@
 """Re-encodes untrusted uploads from their pixels, so that no metadata or payload survives."""
 
+import struct
 from contextlib import suppress
 from enum import StrEnum
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from visitail.errors import ApiError, ErrorCode
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
+# Resampling time grows with the longer side, even when the pixel count is within its limit.
+MAX_SOURCE_SIZE_PX = 30_000
 FULL_SIZE_PX = 1600
 MEDIUM_SIZE_PX = 640
 SMALL_SIZE_PX = 320
@@ -57,21 +60,31 @@ def _decode_image(content: bytes, max_size_px: int) -> Image.Image:
     try:
         # Image.open reads only the header, so the pixel count is checked before decoding.
         with Image.open(BytesIO(content), formats=("JPEG", "PNG")) as source:
-            if source.width * source.height > MAX_PIXEL_COUNT:
+            pixel_count = source.width * source.height
+            if pixel_count > MAX_PIXEL_COUNT or max(source.size) > MAX_SOURCE_SIZE_PX:
                 raise Image.DecompressionBombError
             source.draft(None, (max_size_px, max_size_px))
-            image = _convert_to_srgb(ImageOps.exif_transpose(source))
+            image = _shrink_image(_convert_to_srgb(source), (max_size_px, max_size_px))
+            image.info.clear()
+            _apply_orientation(source, image)
+            return image
     except Image.DecompressionBombError as error:
         raise ApiError(
-            ErrorCode.IMAGE_TOO_LARGE, f"file has more than {MAX_PIXEL_COUNT} pixels"
+            ErrorCode.IMAGE_TOO_LARGE,
+            f"file exceeds {MAX_PIXEL_COUNT} pixels in total or {MAX_SOURCE_SIZE_PX} on one side",
         ) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(
             ErrorCode.INVALID_IMAGE, "file is not a complete JPEG or PNG image"
         ) from error
-    image.thumbnail((max_size_px, max_size_px), Image.Resampling.LANCZOS)
-    image.info.clear()
-    return image
+
+
+def _apply_orientation(source: Image.Image, image: Image.Image) -> None:
+    """Copy only this tag: exif_transpose serializes every tag, and fails on a damaged one."""
+    with suppress(IndexError, SyntaxError, struct.error):
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+        image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def _convert_to_srgb(source: Image.Image) -> Image.Image:
@@ -86,10 +99,15 @@ def _convert_to_srgb(source: Image.Image) -> Image.Image:
     return image
 
 
+def _shrink_image(image: Image.Image, bounds_px: tuple[int, int]) -> Image.Image:
+    """Unlike Image.thumbnail, never reduce the short side of a narrow image to 0 px."""
+    scale = min(1, bounds_px[0] / image.width, bounds_px[1] / image.height)
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    return image.resize(size, Image.Resampling.LANCZOS)
+
+
 def _encode_thumbnail(image: Image.Image, bounds_px: tuple[int, int]) -> bytes:
-    thumbnail = image.copy()
-    thumbnail.thumbnail(bounds_px, Image.Resampling.LANCZOS)
-    return _encode_image(thumbnail, "WEBP", quality=WEBP_QUALITY)
+    return _encode_image(_shrink_image(image, bounds_px), "WEBP", quality=WEBP_QUALITY)
 
 
 def _encode_image(image: Image.Image, image_format: str, **options: int) -> bytes:
