@@ -13,7 +13,7 @@ from visitail.database import CONNECTION_POOL_SIZE
 from visitail.dependencies import Dependencies
 from visitail.error_handlers import add_error_handlers
 from visitail.errors import ErrorResponse
-from visitail.journals.page.assets import mount_static_files
+from visitail.journals.page.assets import add_asset_routes
 from visitail.routes import BODY_LIMIT_BYTES_BY_PATH, ROUTERS
 from visitail.settings import Settings
 
@@ -42,7 +42,7 @@ def create_app_without_context() -> FastAPI:
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
-    mount_static_files(app)
+    add_asset_routes(app)
     return app
 
 

@@ -2,9 +2,8 @@ import re
 from datetime import datetime
 
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
-from markupsafe import Markup
 
-from visitail.journals.page.assets import ASSETS_VERSION, STYLESHEET, TEMPLATES_DIRECTORY
+from visitail.journals.page.assets import ASSETS_VERSION, TEMPLATES_DIRECTORY
 from visitail.journals.page.queries import SharedJournal, VisitPage
 from visitail.journals.page.status import build_page_status, get_journal_phase
 from visitail.journals.page.translations import TRANSLATIONS
@@ -59,7 +58,6 @@ def _create_environment(lang: Language) -> Environment:
         gettext=TRANSLATIONS[lang].gettext,
         lang=lang,
         ngettext=TRANSLATIONS[lang].ngettext,
-        stylesheet=Markup(STYLESHEET),
     )
     return environment
 

@@ -1,20 +1,15 @@
-import base64
-import hashlib
 from collections.abc import Callable
 
 from fastapi import Request, Response
 from fastapi.responses import HTMLResponse
 
-from visitail.journals.page.assets import STYLESHEET
-
-_STYLESHEET_HASH = base64.b64encode(hashlib.sha256(STYLESHEET.encode()).digest()).decode()
 _CONTENT_SECURITY_POLICY = "; ".join(
     [
         "default-src 'none'",
-        f"style-src 'sha256-{_STYLESHEET_HASH}'",
+        "style-src 'self'",
         "script-src 'self'",
         "img-src 'self'",
-        "font-src 'self'",
+        "font-src data:",
         "connect-src 'self'",
         "base-uri 'none'",
         "form-action 'none'",

@@ -10,8 +10,7 @@
 <title>{% block title %}{% endblock %}</title>
 <meta property="og:title" content="{{ self.title() }}">
 <link rel="icon" href="/static/favicon.svg" type="image/svg+xml">
-<link rel="preload" href="/static/nunito-latin.woff2" as="font" type="font/woff2" crossorigin>
-<style>{{ stylesheet }}</style>
+<link rel="stylesheet" href="/assets/{{ assets_version }}/journal.css">
 </head>
 <body>
 {% block body %}{% endblock %}

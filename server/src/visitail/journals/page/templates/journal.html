@@ -50,5 +50,5 @@
   <footer>{{ _("This journal is private. Only people with the link can see it.") }}</footer>
 </div>
 {% include "viewer.html" %}
-<script type="module" src="/scripts/{{ assets_version }}/main.js" fetchpriority="low"></script>
+<script type="module" src="/assets/{{ assets_version }}/main.js" fetchpriority="low"></script>
 {% endblock %}
