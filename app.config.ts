@@ -19,6 +19,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // Read here because Metro's cache keeps an inlined variable's old value after it changes.
+  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, `./assets/permissions/${language}.json`])
   ),

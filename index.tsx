@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
 import { App } from './App';
@@ -8,7 +9,7 @@ import { createExpoDependencies } from '@/expoDependencies';
 import { createExpoBilling } from '@/platform/expo/expoBilling';
 
 const dependencies = createExpoDependencies({
-  apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
+  apiUrl: parseApiUrl(Constants.expoConfig?.extra?.apiUrl),
   billing: createExpoBilling(),
 });
 

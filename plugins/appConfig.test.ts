@@ -1,8 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
+const API_URL = 'https://api.example.com';
+
 function runJsonCommand(...commandArguments) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_PUBLIC_API_URL: API_URL,
+  };
   return JSON.parse(execFileSync('npx', [...commandArguments, '--json'], { env, stdio: 'pipe' }));
 }
 
@@ -29,6 +36,10 @@ function getMergedAndroidPermissions() {
   }
   return [...permissions].sort();
 }
+
+it('embeds EXPO_PUBLIC_API_URL', () => {
+  expect(config.extra.apiUrl).toBe(API_URL);
+});
 
 it('declares exactly the expected iOS usage descriptions', () => {
   expect(usageDescriptionKeys).toEqual([
