@@ -26,7 +26,6 @@ export interface VisitReport {
   startTimeLabel: string;
   timeRangeLabel: string;
   /** Null while the visit is in progress. */
-  durationMinutes: number | null;
   durationLabel: string | null;
   manualTimeLabel: string | null;
   /** The geocoded street and town. It is the only location text that may be uploaded. */

@@ -49,6 +49,16 @@ export function formatDateRange(
   return `${formatDate(startDate, style, language)} – ${formatDate(endDate, style, language)}`;
 }
 
+/** Returns "Jan 10, 2027 – Jan 17, 2027". */
+export function formatFullDateRange(
+  startDate: LocalDate,
+  endDate: LocalDate,
+  language: Language
+): string {
+  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+  return dates.map((date) => formatDate(date, 'withYear', language)).join(' – ');
+}
+
 function getClockParts(time: ZonedTime, locale: FormatLocale): { digits: string; suffix: string } {
   const { hours, minutes } = toWallClockTime(time);
   if (locale.language !== 'en' || locale.uses24HourClock) {

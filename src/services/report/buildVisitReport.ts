@@ -30,7 +30,6 @@ export function buildVisitReport(details: VisitDetails, locale: FormatLocale): V
   const start = getVisitStart(visit);
   const end = getVisitEnd(visit);
   const startTimeLabel = formatClockTime(start, locale);
-  const durationMinutes = end && getDurationMinutes(start.instant, end.instant);
   const note = normalizeNote(visit.note);
 
   return {
@@ -41,8 +40,7 @@ export function buildVisitReport(details: VisitDetails, locale: FormatLocale): V
     timeRangeLabel: end
       ? formatTimeRange(start, end, locale)
       : t('report.since', { time: startTimeLabel }),
-    durationMinutes,
-    durationLabel: durationMinutes === null ? null : formatDuration(durationMinutes, language),
+    durationLabel: end && formatDuration(getDurationMinutes(start.instant, end.instant), language),
     manualTimeLabel: getManualTimeLabel(visit, t),
     placeLabel: visit.placeLabel,
     locationLabel: getLocationLabel(visit, t),

@@ -16,6 +16,7 @@ export const report = {
   notGiven: 'Not given',
   manualTimes: 'Times entered by the sitter',
   manualEndTime: 'End time entered by the sitter',
+  visitCompleted: 'Visit completed',
   since: 'Since {{time}}',
   locationUnavailable: 'Location unavailable',
   otherPets_one: '{{name}} and {{count}} other',

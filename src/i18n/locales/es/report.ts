@@ -17,6 +17,7 @@ export const report: StringTable['report'] = {
   notGiven: 'Sin administrar',
   manualTimes: 'Horario indicado por tu cuidador',
   manualEndTime: 'Hora de fin indicada por tu cuidador',
+  visitCompleted: 'Visita realizada',
   since: 'Inicio: {{time}}',
   locationUnavailable: 'Ubicación no disponible',
   otherPets_one: '{{name}} y {{count}} más',

@@ -1,0 +1,43 @@
+import { Image, StyleSheet, View } from 'react-native';
+
+import { useCardMetrics } from './CardMetricsContext';
+
+import type { CardImage } from '@/domain/cardContent';
+import { getCoverCrop, layoutCardPhotos } from '@/domain/cardPhotoLayout';
+import type { Size } from '@/domain/geometry';
+
+interface CardPhotosProps {
+  photos: CardImage[];
+  area: Size;
+  onLoad: (uri: string) => void;
+  onError?: (uri: string) => void;
+}
+
+export function CardPhotos({ photos, area, onLoad, onError }: CardPhotosProps) {
+  const { layout, unit } = useCardMetrics();
+  const frames = layoutCardPhotos(photos, area, Math.min(4, layout.gap) * unit);
+  const borderRadius = (layout.gap + 4) * unit;
+
+  // Android captures on a software canvas, which needs the core Image, and without its fade-in.
+  return photos.map((photo, index) => {
+    const frame = frames[index];
+    return (
+      frame && (
+        <View key={index} style={[styles.frame, frame, { borderRadius }]}>
+          <Image
+            source={{ uri: photo.uri }}
+            fadeDuration={0}
+            onLoad={() => onLoad(photo.uri)}
+            onError={() => onError?.(photo.uri)}
+            style={[styles.photo, getCoverCrop(photo, frame)]}
+          />
+        </View>
+      )
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', overflow: 'hidden' },
+  photo: { position: 'absolute' },
+});

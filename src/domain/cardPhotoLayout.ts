@@ -1,0 +1,121 @@
+import { getAspectRatio, type Frame, type Size } from './geometry';
+import { sumValues } from './sumValues';
+
+/** A track is a row or a column: its number of photos, and its share of the area. */
+type Track = [photoCount: number, weight: number];
+
+interface Mosaic {
+  direction: 'rows' | 'columns';
+  tracks: Track[];
+}
+
+const createRows = (...tracks: Track[]): Mosaic => ({ direction: 'rows', tracks });
+const createColumns = (...tracks: Track[]): Mosaic => ({ direction: 'columns', tracks });
+
+/** The alternatives to a single row, by photo count. */
+const MOSAICS: Record<number, Mosaic[]> = {
+  3: [createColumns([1, 1.35], [2, 1]), createRows([1, 1.5], [2, 1])],
+  4: [
+    createRows([2, 1], [2, 1]),
+    createColumns([1, 1.9], [3, 1]),
+    createRows([1, 1.6], [3, 1]),
+    createColumns([1, 1.1], [2, 1], [1, 1.1]),
+  ],
+  5: [createRows([2, 1.35], [3, 1]), createColumns([1, 1.5], [2, 1], [2, 1])],
+  6: [createRows([3, 1], [3, 1]), createRows([2, 1.4], [4, 1])],
+};
+
+/** The share of a vertical crop that is taken from the top. A pet's head is usually above center. */
+const TOP_CROP_RATIO = 0.28;
+/** A vertical crop removes heads, whereas a horizontal one mostly removes background. */
+const VERTICAL_CROP_PENALTY = 1.4;
+/** A single row is narrowed and centered instead of showing less of its photos' height. */
+const MIN_VISIBLE_HEIGHT_RATIO = 0.45;
+
+/** Photos of one orientation get equal frames, whatever their exact proportions. */
+function getNominalAspectRatio(photo: Size): number {
+  return photo.width > photo.height ? 4 / 3 : 4 / 5;
+}
+
+function splitFrame(
+  frame: Frame,
+  direction: Mosaic['direction'],
+  weights: number[],
+  gap: number
+): Frame[] {
+  const totalLength = direction === 'rows' ? frame.height : frame.width;
+  const lengthPerWeight = (totalLength - gap * (weights.length - 1)) / sumValues(weights);
+  return weights.map((weight, index) => {
+    const offset = sumValues(weights.slice(0, index)) * lengthPerWeight + index * gap;
+    const length = weight * lengthPerWeight;
+    return direction === 'rows'
+      ? { ...frame, top: frame.top + offset, height: length }
+      : { ...frame, left: frame.left + offset, width: length };
+  });
+}
+
+function layoutRow(photos: Size[], row: Frame, gap: number): Frame[] {
+  return splitFrame(row, 'columns', photos.map(getNominalAspectRatio), gap);
+}
+
+function layoutColumn(photos: Size[], column: Frame, gap: number): Frame[] {
+  const weights = photos.map((photo) => 1 / getNominalAspectRatio(photo));
+  return splitFrame(column, 'rows', weights, gap);
+}
+
+function layoutSingleRow(photos: Size[], area: Size, gap: number): Frame[] {
+  const uncroppedWidth = sumValues(photos.map(getNominalAspectRatio)) * area.height;
+  const width = Math.min(area.width, uncroppedWidth / MIN_VISIBLE_HEIGHT_RATIO);
+  return layoutRow(
+    photos,
+    { left: (area.width - width) / 2, top: 0, width, height: area.height },
+    gap
+  );
+}
+
+function layoutMosaic(
+  { direction, tracks }: Mosaic,
+  photos: Size[],
+  area: Size,
+  gap: number
+): Frame[] {
+  const remainingPhotos = [...photos];
+  const photosByTrack = tracks.map(([photoCount]) => remainingPhotos.splice(0, photoCount));
+  const weights = tracks.map(([, weight]) => weight);
+  const layoutTrack = direction === 'rows' ? layoutRow : layoutColumn;
+  return splitFrame({ ...area, left: 0, top: 0 }, direction, weights, gap).flatMap((track, index) =>
+    layoutTrack(photosByTrack[index] ?? [], track, gap)
+  );
+}
+
+function getCropPenalty(photo: Size, frame: Size): number {
+  const ratio = getAspectRatio(photo) / getAspectRatio(frame);
+  const croppedRatio = ratio < 1 ? (1 - ratio) * VERTICAL_CROP_PENALTY : 1 - 1 / ratio;
+  return croppedRatio ** 2;
+}
+
+/** Returns a frame for each photo, in order, from the arrangement that crops the photos least. */
+export function layoutCardPhotos(photos: Size[], area: Size, gap: number): Frame[] {
+  const getTotalPenalty = (frames: Frame[]): number =>
+    sumValues(frames.map((frame, index) => getCropPenalty(photos[index] ?? frame, frame)));
+
+  return (MOSAICS[photos.length] ?? [])
+    .map((mosaic) => layoutMosaic(mosaic, photos, area, gap))
+    .reduce(
+      (best, frames) => (getTotalPenalty(frames) < getTotalPenalty(best) ? frames : best),
+      layoutSingleRow(photos, area, gap)
+    );
+}
+
+/** Returns the position, relative to `frame`, at which `photo` covers it. */
+export function getCoverCrop(photo: Size, frame: Size): Frame {
+  const scale = Math.max(frame.width / photo.width, frame.height / photo.height);
+  const width = photo.width * scale;
+  const height = photo.height * scale;
+  return {
+    left: (frame.width - width) / 2,
+    top: (frame.height - height) * TOP_CROP_RATIO,
+    width,
+    height,
+  };
+}
