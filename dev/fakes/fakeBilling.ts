@@ -11,6 +11,7 @@ interface FakeBillingOptions {
 }
 
 const RECEIPTS_KEY = 'fakeBilling.receipts';
+const SLOW_STORE_DELAY_MS = 3000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 const PRODUCTS: Product[] = [
   { productId: 'visitail.pro.yearly', displayPrice: '$39.99' },
@@ -61,6 +62,9 @@ export function createFakeBilling(
   return {
     async getProducts() {
       assertStoreReachable();
+      if (device.getOutcomes().network === 'slow') {
+        await new Promise((resolve) => setTimeout(resolve, SLOW_STORE_DELAY_MS));
+      }
       return PRODUCTS;
     },
     async purchase(productId) {

@@ -5,6 +5,7 @@ import { Stack } from './Stack';
 
 import { useMutationErrorToast } from '@/hooks/useMutationErrorToast';
 import { useTheme } from '@/providers/ThemeProvider';
+import { SignInCodeScreen } from '@/screens/account/SignInCodeScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 
 interface AppNavigatorProps {
@@ -35,6 +36,7 @@ export function AppNavigator({ isSignedIn }: AppNavigatorProps) {
       ) : (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
         </Stack.Navigator>
       )}
     </NavigationContainer>

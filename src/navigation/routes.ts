@@ -11,6 +11,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   SignIn: undefined;
+  SignInCode: { email: string };
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   BusinessProfile: undefined;

@@ -2,11 +2,9 @@ import { create } from 'zustand';
 
 import type { Language } from '@/domain/types';
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
-
 export interface Preferences {
   language: Language | 'system';
-  appearance: (typeof APPEARANCES)[number];
+  appearance: 'light' | 'dark' | 'system';
 }
 
 export const usePreferenceStore = create<Preferences>(() => ({

@@ -10,10 +10,14 @@ import {
   type SignInCodeRequest,
 } from '@/api/generated';
 
+export interface SendCodeResult {
+  status: 'sent' | 'invalid_email';
+}
+
 export async function sendSignInCode(
   { httpClient }: AppDependencies,
   request: SignInCodeRequest
-): Promise<{ status: 'sent' | 'invalid_email' }> {
+): Promise<SendCodeResult> {
   try {
     await requestSignInCode({ client: createApiClient(httpClient), body: request });
     return { status: 'sent' };

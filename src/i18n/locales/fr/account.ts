@@ -1,3 +1,86 @@
 import type { StringTable } from '../en';
 
-export const account: StringTable['account'] = {};
+export const account: StringTable['account'] = {
+  signIn: {
+    promise: 'Après chaque visite, un compte rendu qui ravit vos clients.',
+    email: 'Adresse e-mail',
+    emailPlaceholder: 'vous@exemple.com',
+    emailHint: 'Pas de mot de passe : un code suffit pour vous connecter ou créer votre compte.',
+    invalidEmail: 'Saisissez une adresse comme vous@exemple.com.',
+    sendCode: 'Recevoir un code',
+    haveCode: 'J’ai déjà un code',
+    expired:
+      'Votre session a expiré. Reconnectez-vous : vos données sont toujours sur ce téléphone.',
+    deleted: 'Votre compte a été supprimé.',
+  },
+  code: {
+    title: 'Consultez vos e-mails',
+    sentTo: 'Saisissez le code à 6 chiffres envoyé à',
+    label: 'Code de connexion',
+    hint: 'Il est valable 10 minutes. Pensez à vérifier vos indésirables.',
+    submit: 'Se connecter',
+    incomplete: 'Saisissez les 6 chiffres.',
+    invalid_code: 'Ce code est incorrect. Vérifiez l’e-mail et réessayez.',
+    code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
+    openFailed:
+      'Impossible d’ouvrir vos données sur ce téléphone. Rien n’a été effacé. Libérez de l’espace ou mettez Visitail à jour, puis demandez un nouveau code.',
+    resend: 'Renvoyer un code',
+    resendCountdown: 'Renvoyer un code dans {{seconds}} s',
+    resent: 'Un nouveau code est en route.',
+    changeEmail: 'Utiliser une autre adresse',
+  },
+  startupError: {
+    title: 'Visitail n’a pas pu démarrer',
+    message:
+      'Rien n’a été effacé. Vérifiez l’espace libre du téléphone et réessayez. Si cela persiste, mettez Visitail à jour ou reconnectez-vous.',
+    signInAgain: 'Se reconnecter',
+  },
+  onboarding: {
+    title: 'À votre image',
+    subtitle: 'Votre nom et vos couleurs figurent sur chaque compte rendu, journal et PDF.',
+  },
+  profile: {
+    title: 'Profil professionnel',
+    businessName: 'Nom de l’entreprise',
+    businessNamePlaceholder: 'Votre entreprise',
+    businessNameRequired: 'Saisissez le nom sous lequel vos clients vous connaissent.',
+    logo: 'Logo',
+    logoHint: 'Facultatif. Sans logo, vos initiales s’affichent.',
+    changeLogoHint: 'Touchez-le pour le changer ou le retirer.',
+    addLogo: 'Ajouter un logo',
+    changeLogo: 'Changer de logo',
+    chooseLogo: 'Choisir dans la galerie',
+    photographLogo: 'Prendre une photo',
+    removeLogo: 'Retirer le logo',
+    accentColor: 'Couleur',
+    accentColors: {
+      pink: 'Rose',
+      blue: 'Bleu',
+      green: 'Vert',
+      orange: 'Orange',
+      purple: 'Violet',
+      brown: 'Marron',
+    },
+    defaultLang: 'Langue par défaut des clients',
+    preview: 'Ce que reçoivent vos clients',
+    saved: 'Profil enregistré',
+  },
+  deletion: {
+    title: 'Supprimer le compte',
+    heading: 'Cette action est définitive',
+    introduction: 'Exportez d’abord le PDF des séjours que vous voulez conserver.',
+    lossesTitle: 'Ce que vous perdrez',
+    records: 'Clients, séjours et visites',
+    recordsDetail: 'Effacés de ce téléphone, avec leurs photos.',
+    journals: 'Journaux partagés',
+    journalsDetail: 'Tous les liens cessent aussitôt de fonctionner.',
+    profileDetail: 'Votre nom, votre logo et votre compte.',
+    subscriptionWarning:
+      'Supprimer le compte ne résilie pas un abonnement Pro. Résiliez-le dans la boutique pour arrêter les paiements.',
+    submit: 'Supprimer mon compte',
+    confirmTitle: 'Supprimer votre compte ?',
+    confirmMessage: 'Toutes les données de « {{businessName}} » seront définitivement supprimées.',
+    confirm: 'Tout supprimer',
+    failedTitle: 'Rien n’a été effacé de ce téléphone',
+  },
+};

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CancelYearlyBanner } from '@/components/billing/CancelYearlyBanner';
+import { PaywallFooter } from '@/components/billing/PaywallFooter';
+import { PaywallHero } from '@/components/billing/PaywallHero';
+import { PlanComparison } from '@/components/billing/PlanComparison';
+import { ProductPicker } from '@/components/billing/ProductPicker';
+import { PurchaseSuccess } from '@/components/billing/PurchaseSuccess';
+import { Button } from '@/components/common/Button';
+import { LoadingState } from '@/components/common/LoadingState';
+import { Screen } from '@/components/common/Screen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { useProducts } from '@/hooks/billing/useProducts';
+import { usePurchase } from '@/hooks/billing/usePurchase';
+import type { ScreenProps } from '@/navigation/routes';
+import type { ProductId } from '@/platform/billing';
+
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const { reason } = route.params;
+  const { t } = useTranslation();
+  const purchase = usePurchase();
+  const { products, isLoading, loadProducts } = useProducts();
+  const [selectedId, setSelectedId] = useState<ProductId>('visitail.pro.yearly');
+
+  const offeredProducts = purchase.isUpgrade
+    ? products.filter(({ productId }) => productId === 'visitail.pro.lifetime')
+    : products;
+  const selectedProduct =
+    offeredProducts.find(({ productId }) => productId === selectedId) ?? offeredProducts[0];
+
+  function handleContinue() {
+    if (reason === 'client_limit') navigation.replace('ClientForm', {});
+    else navigation.goBack();
+  }
+
+  if (purchase.isComplete) {
+    return (
+      <PurchaseSuccess
+        reason={reason}
+        hasRenewingSubscription={purchase.hasRenewingSubscription}
+        onContinue={handleContinue}
+      />
+    );
+  }
+
+  const restoreButton = (
+    <Button
+      variant="text"
+      size="compact"
+      label={t('billing.restore')}
+      aria-label={t('billing.restorePurchases')}
+      disabled={purchase.isBusy && !purchase.isRestoring}
+      onPress={purchase.restoreProducts}
+    />
+  );
+
+  return (
+    <Screen
+      background="tinted"
+      header={<ScreenHeader title={t('billing.title')} rightAction={restoreButton} />}
+      footer={
+        <PaywallFooter
+          purchase={purchase}
+          product={selectedProduct}
+          isLoadingProducts={isLoading}
+          onLoadProducts={loadProducts}
+          onClose={() => navigation.goBack()}
+        />
+      }
+    >
+      <PaywallHero reason={reason} />
+      {purchase.hasRenewingSubscription && <CancelYearlyBanner />}
+      {!purchase.isUpgrade && <PlanComparison />}
+      {selectedProduct && (
+        <ProductPicker
+          products={offeredProducts}
+          selectedProduct={selectedProduct}
+          onSelect={setSelectedId}
+        />
+      )}
+      {!selectedProduct && isLoading && <LoadingState message={t('billing.loadingPrices')} />}
+    </Screen>
+  );
+}
