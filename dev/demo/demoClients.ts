@@ -112,7 +112,14 @@ export const DEMO_CLIENTS: ClientSeed[] = [
     phone: '+33639981234',
     channel: 'sms',
     lang: 'fr',
-    pets: [{ name: 'Nougat', species: 'dog', photo: 'nougat-1' }],
+    pets: [
+      {
+        name: 'Nougat',
+        species: 'dog',
+        photo: 'nougat-1',
+        medications: [{ name: 'Vermifuge', dose: '1 comprimé' }],
+      },
+    ],
     stays: [
       {
         dayOffsets: [-1, 3],
@@ -120,6 +127,7 @@ export const DEMO_CLIENTS: ClientSeed[] = [
         visits: [
           {
             start: [-1, 8, 15],
+            timeSource: 'manual',
             tasks: ['fed', 'walk', 'urination'],
             note: 'Grand tour du parc, pattes essuyées au retour.',
             photos: ['nougat-2', 'nougat-1'],
@@ -129,7 +137,8 @@ export const DEMO_CLIENTS: ClientSeed[] = [
             start: [-1, 17, 30],
             tasks: ['fed', 'water', 'play'],
             needsAttention: true,
-            note: 'Il ne reste des croquettes que pour deux jours. Puis-je en racheter ?',
+            medicationOutcome: 'not_given',
+            note: 'Nougat a recraché son comprimé. Puis-je le cacher dans du fromage ?',
             photos: ['nougat-1'],
             isCardSent: true,
           },

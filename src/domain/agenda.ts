@@ -6,7 +6,6 @@ import type { EpochMs, StayDetails, StayStatus, Visit } from './types';
 /** How long an unsent card and an ended stay remain on Today. */
 export const REMINDER_DURATION_MS = 72 * HOUR_MS;
 export const UPCOMING_DAY_COUNT = 7;
-const OVERDUE_VISIT_DURATION_MS = 4 * HOUR_MS;
 
 export interface AgendaStay extends StayDetails {
   lastVisitStartedAt: EpochMs | null;
@@ -44,11 +43,6 @@ export interface Agenda {
   sections: { name: AgendaSectionName; stays: StayProgress[] }[];
   finishedVisitCount: number;
   expectedVisitCount: number;
-}
-
-/** True when the sitter has probably forgotten to finish the visit. */
-export function isVisitOverdue(visit: Visit, currentTime: EpochMs): boolean {
-  return currentTime - visit.startedAt >= OVERDUE_VISIT_DURATION_MS;
 }
 
 function getStayProgress(

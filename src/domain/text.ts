@@ -15,3 +15,34 @@ export function normalizeLine(text: string): string {
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+const ACCENTS_AND_APOSTROPHES = /[\p{M}'’]/gu;
+/** Letters that Unicode normalization does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+
+/** Folds case, accents, apostrophes and hyphens: "O’Néill-Roy" becomes "oneill roy". */
+export function toSearchKey(text: string): string {
+  const foldedText = normalizeLine(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replaceAll('-', ' ');
+  return Array.from(foldedText, (letter) => LETTER_REPLACEMENTS[letter] ?? letter).join('');
+}
+
+/** Keeps the items whose `searchKey` contains every word of `searchText`, in any order. */
+export function filterBySearch<Item extends { searchKey: string }>(
+  items: Item[],
+  searchText: string
+): Item[] {
+  const words = toSearchKey(searchText).split(' ');
+  return items.filter(({ searchKey }) => words.every((word) => searchKey.includes(word)));
+}

@@ -67,3 +67,7 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 export function getDurationMinutes(startedAt: EpochMs, endedAt: EpochMs): number {
   return Math.max(0, Math.floor(endedAt / MINUTE_MS) - Math.floor(startedAt / MINUTE_MS));
 }
+
+export function getLaterDate(firstDate: LocalDate, secondDate: LocalDate): LocalDate {
+  return firstDate > secondDate ? firstDate : secondDate;
+}

@@ -6,10 +6,10 @@ import { StayLink } from './StayLink';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { isVisitOverdue, type AgendaVisit } from '@/domain/agenda';
+import type { AgendaVisit } from '@/domain/agenda';
 import { getDurationMinutes, toLocalDate } from '@/domain/time';
 import type { EpochMs } from '@/domain/types';
-import { getVisitDate, getVisitStart } from '@/domain/visitTimes';
+import { getVisitDate, getVisitStart, isVisitOverdue } from '@/domain/visitTimes';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
 import { formatClockTime, formatDateTime, formatDuration, formatPetNames } from '@/i18n/formatters';
 

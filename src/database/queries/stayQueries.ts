@@ -5,11 +5,17 @@ import { photos, visits } from '@/database/schema/visits';
 import type { RelativePath, Stay } from '@/domain/types';
 import type { Database } from '@/platform/databaseDriver';
 
+export interface CountedStay {
+  stay: Stay;
+  visitCount: number;
+}
+
+export function findStay(database: Database, stayId: string): Stay | null {
+  return database.select().from(stays).where(eq(stays.id, stayId)).get() ?? null;
+}
+
 /** Returns the newest stay first. */
-export function listClientStays(
-  database: Database,
-  clientId: string
-): { stay: Stay; visitCount: number }[] {
+export function listClientStays(database: Database, clientId: string): CountedStay[] {
   return database
     .select({ stay: stays, visitCount: sql<number>`count(${visits.stayId})` })
     .from(stays)
@@ -20,8 +26,13 @@ export function listClientStays(
     .all();
 }
 
-export function insertStayRow(database: Database, stay: Stay): void {
-  database.insert(stays).values(stay).run();
+export function upsertStay(database: Database, stay: Stay): void {
+  const { id, ...columns } = stay;
+  database
+    .insert(stays)
+    .values({ id, ...columns })
+    .onConflictDoUpdate({ target: stays.id, set: columns })
+    .run();
 }
 
 export function updateStayRow(database: Database, stayId: string, changes: Partial<Stay>): void {

@@ -1,11 +1,10 @@
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 
-import { useResumeEffect } from '@/hooks/useResumeEffect';
 import { useAccountScope } from '@/providers/AccountScopeContext';
-import { deleteQueuedFiles } from '@/services/client/fileCleanupService';
+import { purgeDeletedClients } from '@/services/client/clientDeletionService';
 
-/** Completes the file deletions that a killed process or a storage error interrupted. */
+/** Completes, at launch, a client deletion that a killed process or a storage error interrupted. */
 export function useFileCleanup(): void {
   const scope = useAccountScope();
-  useResumeEffect(useCallback(() => void deleteQueuedFiles(scope), [scope]));
+  useEffect(() => void purgeDeletedClients(scope), [scope]);
 }

@@ -1,6 +1,6 @@
 import { findStayDetails, loadVisitDetails } from '@/database/queries/detailQueries';
 import { listLatestVisits } from '@/database/queries/timelineQueries';
-import { listVisitsInProgress } from '@/database/queries/todayQueries';
+import { findVisitInProgress } from '@/database/queries/visitQueries';
 import type { StayDetails, VisitDetails } from '@/domain/types';
 import type { AccountScope } from '@/services/accountScope';
 
@@ -26,7 +26,7 @@ export function readStayOverview({ database }: AccountScope, stayId: string): St
   return {
     ...details,
     hasFinishedVisit: latestVisits.some((visit) => visit.status === 'finished'),
-    hasVisitInProgress: listVisitsInProgress(database).some((visit) => visit.stayId === stayId),
+    hasVisitInProgress: findVisitInProgress(database, stayId) !== null,
   };
 }
 

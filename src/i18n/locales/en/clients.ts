@@ -51,7 +51,7 @@ export const clients = {
     notesPlaceholder: 'Food, habits, hiding places…',
     notesHint: 'Only you see these, during each visit.',
     addPet: 'Add a pet',
-    remove: 'Remove {{name}}',
+    removePet: 'Remove pet {{number}}',
     removePetDialog: {
       title: 'Remove this pet?',
       message: 'What you entered for this pet will be lost.',
@@ -66,7 +66,7 @@ export const clients = {
     choosePhoto: 'Choose from library',
     removePhoto: 'Remove photo',
     medicationName: 'Medication',
-    medicationTitle: 'medication {{number}}',
+    removeMedication: 'Remove medication {{number}}',
     dose: 'Dose',
     dosePlaceholder: 'As prescribed',
     addMedication: 'Add a medication',

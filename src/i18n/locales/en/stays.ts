@@ -9,6 +9,7 @@ export const stays = {
   newStay: 'New stay',
   startVisit: 'Start visit',
   continueVisit: 'Continue visit',
+  openStay: 'Open stay',
   openVisit: 'Open visit',
   exportPdf: 'Export PDF',
   exportDisabled: 'Finish a visit to export the PDF.',

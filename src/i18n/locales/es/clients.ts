@@ -53,7 +53,7 @@ export const clients: StringTable['clients'] = {
     notesPlaceholder: 'Comida, costumbres, escondites…',
     notesHint: 'Solo tú las ves, en cada visita.',
     addPet: 'Añadir una mascota',
-    remove: 'Quitar {{name}}',
+    removePet: 'Quitar la mascota {{number}}',
     removePetDialog: {
       title: '¿Quitar esta mascota?',
       message: 'Se perderá lo que escribiste sobre esta mascota.',
@@ -68,7 +68,7 @@ export const clients: StringTable['clients'] = {
     choosePhoto: 'Elegir de la galería',
     removePhoto: 'Quitar la foto',
     medicationName: 'Medicamento',
-    medicationTitle: 'el medicamento {{number}}',
+    removeMedication: 'Quitar el medicamento {{number}}',
     dose: 'Dosis',
     dosePlaceholder: 'Según la receta',
     addMedication: 'Añadir un medicamento',

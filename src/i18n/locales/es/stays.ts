@@ -11,6 +11,7 @@ export const stays: StringTable['stays'] = {
   newStay: 'Nueva estancia',
   startVisit: 'Iniciar visita',
   continueVisit: 'Continuar visita',
+  openStay: 'Abrir estancia',
   openVisit: 'Abrir visita',
   exportPdf: 'Exportar PDF',
   exportDisabled: 'Termina una visita para exportar el PDF.',

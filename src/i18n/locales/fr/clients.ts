@@ -56,7 +56,7 @@ export const clients: StringTable['clients'] = {
     notesPlaceholder: 'Repas, habitudes, cachettes…',
     notesHint: 'Visibles uniquement par vous, à chaque visite.',
     addPet: 'Ajouter un animal',
-    remove: 'Retirer {{name}}',
+    removePet: 'Retirer l’animal {{number}}',
     removePetDialog: {
       title: 'Retirer cet animal ?',
       message: 'Ce que vous avez saisi pour cet animal sera perdu.',
@@ -71,7 +71,7 @@ export const clients: StringTable['clients'] = {
     choosePhoto: 'Choisir dans la galerie',
     removePhoto: 'Retirer la photo',
     medicationName: 'Médicament',
-    medicationTitle: 'le médicament {{number}}',
+    removeMedication: 'Retirer le médicament {{number}}',
     dose: 'Dose',
     dosePlaceholder: 'Selon l’ordonnance',
     addMedication: 'Ajouter un médicament',

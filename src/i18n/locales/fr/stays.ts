@@ -11,6 +11,7 @@ export const stays: StringTable['stays'] = {
   newStay: 'Nouveau séjour',
   startVisit: 'Démarrer la visite',
   continueVisit: 'Reprendre la visite',
+  openStay: 'Ouvrir le séjour',
   openVisit: 'Ouvrir la visite',
   exportPdf: 'Exporter le PDF',
   exportDisabled: 'Terminez une visite pour exporter le PDF.',
