@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, or, sql } from 'drizzle-orm';
 
 import { medications, pets } from '@/database/schema/clients';
+import { stays } from '@/database/schema/stays';
 import { notDueMedications } from '@/database/schema/visitLog';
 import { medicationRecords, visits } from '@/database/schema/visits';
 import type { ZonedTime } from '@/domain/time';
@@ -14,15 +15,16 @@ interface VisitMedicationRow {
   isNotDue: boolean;
 }
 
-/** Returns the current medications of `petIds`, and any other that the visit has a record of. */
+/** Returns the current medications of the stay's pets, and any other that the visit recorded. */
 export function listVisitMedications(
   database: Database,
-  visitId: string,
-  clientId: string,
-  petIds: string[]
+  { id: visitId, stayId }: Visit
 ): VisitMedicationRow[] {
+  const stay = database.select().from(stays).where(eq(stays.id, stayId)).get();
+  if (!stay) return [];
+
   const isCurrent = and(
-    inArray(pets.id, petIds),
+    inArray(pets.id, stay.petIds),
     isNull(pets.archivedAt),
     isNull(medications.archivedAt)
   );
@@ -49,7 +51,9 @@ export function listVisitMedications(
         eq(notDueMedications.medicationId, medications.id)
       )
     )
-    .where(and(eq(pets.clientId, clientId), or(isCurrent, isNotNull(medicationRecords.visitId))))
+    .where(
+      and(eq(pets.clientId, stay.clientId), or(isCurrent, isNotNull(medicationRecords.visitId)))
+    )
     .orderBy(pets.sortIndex, medications.sortIndex)
     .all();
 }

@@ -20,7 +20,9 @@ export async function deleteOrphanFiles(
   }
 }
 
-/** Call it only at launch: later, the list also holds the files of imports in progress. */
-export function deleteAllOrphanFiles(scope: AccountScope): Promise<void> {
-  return deleteOrphanFiles(scope, listOrphanFiles(scope.database));
+/** Call it only at launch: later, it would also delete the files of an import in progress. */
+export async function deleteUnusedFiles(scope: AccountScope): Promise<void> {
+  const paths = listOrphanFiles(scope.database);
+  await scope.fileStorage.deleteAllTemporaryFiles();
+  await deleteOrphanFiles(scope, paths);
 }

@@ -7,7 +7,6 @@ export const visit = {
     stay_not_found: 'This stay no longer exists.',
   },
   findingLocation: 'Finding location…',
-  locationUnavailable: 'Location unavailable',
   manualTimes: 'Entered by you',
   petNotes: 'Pet notes',
   finish: 'Finish visit',
@@ -73,6 +72,7 @@ export const visit = {
     label: 'Needs your attention',
     description: 'Alerts the owner at the top of the card.',
     advice: 'Explain in the note. If it’s urgent, call.',
+    callFailed: 'This device can’t make calls. The number is {{phone}}.',
     call: 'Call {{ownerName}}',
   },
   menu: {

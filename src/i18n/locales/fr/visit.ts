@@ -10,7 +10,6 @@ export const visit: StringTable['visit'] = {
     stay_not_found: 'Ce séjour n’existe plus.',
   },
   findingLocation: 'Localisation en cours…',
-  locationUnavailable: 'Lieu indisponible',
   manualTimes: 'Saisi par vos soins',
   petNotes: 'Consignes',
   finish: 'Terminer la visite',
@@ -38,7 +37,7 @@ export const visit: StringTable['visit'] = {
       urination: 'Pipi',
       defecation: 'Selles',
       meds: 'Soins',
-      medication_given: 'Traitement donné',
+      medication_given: 'Médicament donné',
     },
   },
   medication: {
@@ -76,6 +75,7 @@ export const visit: StringTable['visit'] = {
     label: 'À surveiller',
     description: 'Alerte le client en tête du compte rendu.',
     advice: 'Expliquez dans la note. En cas d’urgence, appelez.',
+    callFailed: 'Cet appareil ne peut pas appeler. Le numéro est le {{phone}}.',
     call: 'Appeler {{ownerName}}',
   },
   menu: {
