@@ -6,6 +6,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
+from starlette.types import Lifespan
 
 from visitail.body_limit import BodyLimitMiddleware
 from visitail.context import create_context
@@ -19,18 +20,25 @@ from visitail.settings import Settings
 
 
 def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
-    app = create_app_without_context()
-    app.state.context = create_context(settings, dependencies)
+    context = create_context(settings, dependencies)
+
+    @asynccontextmanager
+    async def close_connections_on_shutdown(_: FastAPI) -> AsyncIterator[None]:
+        yield
+        context.close_connections()
+
+    app = create_app_without_context(close_connections_on_shutdown)
+    app.state.context = context
     return app
 
 
-def create_app_without_context() -> FastAPI:
+def create_app_without_context(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Build the routes and middleware, which is enough to generate the OpenAPI document."""
     app = FastAPI(
         title="Visitail API",
         version=version("visitail"),
         openapi_url=None,
-        lifespan=_close_context_on_shutdown,
+        lifespan=lifespan,
         # An endpoint's name is its operation id, and thereby the generated client's function name.
         generate_unique_id_function=lambda route: to_camel(route.name),
         separate_input_output_schemas=False,
@@ -44,9 +52,3 @@ def create_app_without_context() -> FastAPI:
         app.include_router(router)
     add_asset_routes(app)
     return app
-
-
-@asynccontextmanager
-async def _close_context_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    app.state.context.close_connections()
