@@ -99,8 +99,10 @@ export function findPeriodError(
       return { boundary: 'start', field: 'date', code: 'outside_stay' };
   }
 
-  if (end.instant < start.instant)
-    return { boundary: 'end', field: 'time', code: 'end_before_start' };
+  if (end.instant < start.instant) {
+    const isEarlierDate = toWallClockTime(end).date < toWallClockTime(start).date;
+    return { boundary: 'end', field: isEarlierDate ? 'date' : 'time', code: 'end_before_start' };
+  }
   if (end.instant > currentTime) return createFutureError('end', end, currentTime);
   // A visit on the last day can run past midnight.
   if (toWallClockTime(end).date > addLocalDays(lastDate, 1))

@@ -5,13 +5,13 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { useAccountMutation } from '@/hooks/useAccountMutation';
-import { useCallOwner } from '@/hooks/visit/useCallOwner';
+import { useContactOwner } from '@/hooks/client/useContactOwner';
 import { setNeedsAttention, type VisitLog } from '@/services/visit/visitLogService';
 
 export function AttentionCard({ visit, client }: Pick<VisitLog, 'visit' | 'client'>) {
   const { t } = useTranslation();
   const { mutate } = useAccountMutation(setNeedsAttention);
-  const callOwner = useCallOwner(client.phone);
+  const contactOwner = useContactOwner(client.phone);
 
   return (
     <Card>
@@ -31,7 +31,7 @@ export function AttentionCard({ visit, client }: Pick<VisitLog, 'visit' | 'clien
             size="compact"
             icon="call"
             label={t('visit.attention.call', { ownerName: client.ownerName })}
-            onPress={callOwner}
+            onPress={() => contactOwner('call')}
           />
         </>
       )}

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -13,6 +14,9 @@ import { useFinishRefusal } from '@/hooks/visit/useFinishRefusal';
 import { useDependencies } from '@/providers/DependenciesContext';
 import { finishVisit } from '@/services/visit/finishVisitService';
 
+/** The button appears where "Start visit" was, and must not receive the second of two taps. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 export function FinishVisitButton({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,6 +24,12 @@ export function FinishVisitButton({ visit }: { visit: Visit }) {
   const { explainRefusal, medicationPrompt } = useFinishRefusal();
   // The scope queues it behind the imports in progress, so that the card has every photo.
   const { mutateAsync } = useAccountMutation(finishVisit, { scope: PHOTO_IMPORT_SCOPE });
+  const [isEnabled, setIsEnabled] = useState(visit.status === 'finished');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const { isPending, handlePress } = useGuardedPress(async () => {
     Keyboard.dismiss();
@@ -39,6 +49,7 @@ export function FinishVisitButton({ visit }: { visit: Visit }) {
       <Button
         icon="checkmark"
         label={visit.status === 'in_progress' ? t('visit.finish') : t('common.done')}
+        disabled={!isEnabled}
         isLoading={isPending}
         onPress={handlePress}
       />

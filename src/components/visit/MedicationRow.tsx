@@ -65,6 +65,6 @@ export function MedicationRow({ visitId, entry }: MedicationRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm },
+  row: { gap: SPACING.sm, paddingBottom: SPACING.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

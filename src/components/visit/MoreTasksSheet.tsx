@@ -31,19 +31,25 @@ export function MoreTasksSheet({ isVisible, log, onSelect, onClose }: MoreTasksS
       isVisible={isVisible}
       title={t('visit.tasks.moreTitle')}
       onClose={onClose}
-      footer={<Button icon="add" label={t('visit.tasks.add')} onPress={submitLabel} />}
+      footer={
+        <>
+          <TextField
+            label={t('visit.tasks.customLabel')}
+            placeholder={t('visit.tasks.customExample', { lng: log.client.lang })}
+            hint={t('visit.tasks.customHint', {
+              inLanguage: t(`visit.inLanguage.${log.client.lang}`),
+            })}
+            error={error}
+            value={label}
+            characterLimit={MAX_CUSTOM_TASK_LENGTH}
+            returnKeyType="done"
+            onChangeText={changeLabel}
+            onSubmitEditing={submitLabel}
+          />
+          <Button icon="add" label={t('visit.tasks.add')} onPress={submitLabel} />
+        </>
+      }
     >
-      <TextField
-        label={t('visit.tasks.customLabel')}
-        placeholder={t('visit.tasks.customExample', { lng: log.client.lang })}
-        hint={t('visit.tasks.customHint', { inLanguage: t(`visit.inLanguage.${log.client.lang}`) })}
-        error={error}
-        value={label}
-        characterLimit={MAX_CUSTOM_TASK_LENGTH}
-        returnKeyType="done"
-        onChangeText={changeLabel}
-        onSubmitEditing={submitLabel}
-      />
       <TileGrid>
         {log.taskChoices.hiddenTasks.map((task) => (
           <TaskTile key={task} task={task} isSelected={false} onPress={() => handleSelect(task)} />

@@ -1,7 +1,8 @@
 import { and, desc, eq, inArray, isNotNull, isNull, lte, ne, or, sql } from 'drizzle-orm';
 
+import { findStay } from './stayQueries';
+
 import { medications, pets } from '@/database/schema/clients';
-import { stays } from '@/database/schema/stays';
 import { notDueMedications } from '@/database/schema/visitLog';
 import { medicationRecords, visits } from '@/database/schema/visits';
 import type { ZonedTime } from '@/domain/time';
@@ -20,7 +21,7 @@ export function listVisitMedications(
   database: Database,
   { id: visitId, stayId }: Visit
 ): VisitMedicationRow[] {
-  const stay = database.select().from(stays).where(eq(stays.id, stayId)).get();
+  const stay = findStay(database, stayId);
   if (!stay) return [];
 
   const isCurrent = and(

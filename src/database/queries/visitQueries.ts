@@ -16,7 +16,7 @@ import {
 import { stays } from '@/database/schema/stays';
 import { visits } from '@/database/schema/visits';
 import { MINUTE_MS } from '@/domain/time';
-import type { EpochMs, LocalDate, Visit } from '@/domain/types';
+import type { EpochMs, Visit } from '@/domain/types';
 import type { Database } from '@/platform/databaseDriver';
 
 export function findVisit(database: Database, visitId: string): Visit | null {
@@ -100,12 +100,4 @@ export function updateVisit(database: Database, visitId: string, changes: Partia
 
 export function deleteVisitRow(database: Database, visitId: string): void {
   database.delete(visits).where(eq(visits.id, visitId)).run();
-}
-
-export function updateStayStartDate(
-  database: Database,
-  stayId: string,
-  startDate: LocalDate
-): void {
-  database.update(stays).set({ startDate }).where(eq(stays.id, stayId)).run();
 }

@@ -3,7 +3,7 @@ import { encodePickedImage } from './photoPickerService';
 import { listPhotoPaths } from './photoService';
 
 import { MAX_PHOTO_SIDE_PX, MAX_PHOTOS_PER_VISIT } from '@/config/limits';
-import { findStayDetails } from '@/database/queries/detailQueries';
+import { findStay } from '@/database/queries/stayQueries';
 import { deleteOrphanFileRows, insertOrphanFiles } from '@/database/queries/orphanFileQueries';
 import { insertPhoto, listPhotos } from '@/database/queries/photoQueries';
 import { findVisit } from '@/database/queries/visitQueries';
@@ -34,11 +34,11 @@ export async function importPhoto(
   const thumbnail = await scope.imageProcessor.encodeImage(image.uri, THUMBNAIL_ENCODING);
 
   const visit = findVisit(database, visitId);
-  const client = visit && findStayDetails(database, visit.stayId)?.client;
-  if (!client) return { status: 'visit_deleted' };
+  const stay = visit && findStay(database, visit.stayId);
+  if (!stay) return { status: 'visit_deleted' };
 
   const id = scope.cryptography.createUuid();
-  const directory = getClientDirectory(scope.sitterId, client.id);
+  const directory = getClientDirectory(scope.sitterId, stay.clientId);
   const photo = {
     id,
     visitId,

@@ -1,10 +1,5 @@
-import { findStayDetails } from '@/database/queries/detailQueries';
-import {
-  countVisits,
-  findVisitInProgress,
-  insertVisit,
-  updateStayStartDate,
-} from '@/database/queries/visitQueries';
+import { findStay, updateStayRow } from '@/database/queries/stayQueries';
+import { countVisits, findVisitInProgress, insertVisit } from '@/database/queries/visitQueries';
 import { toDeviceTime, toLocalDate } from '@/domain/time';
 import { createVisit, findStartRefusal, type StartRefusal } from '@/domain/visitStart';
 import type { AccountScope } from '@/services/accountScope';
@@ -21,7 +16,7 @@ export function startVisit(
   const visitInProgress = findVisitInProgress(database, stayId);
   if (visitInProgress) return { status: 'continued', visitId: visitInProgress.id };
 
-  const stay = findStayDetails(database, stayId)?.stay;
+  const stay = findStay(database, stayId);
   if (!stay) return { status: 'refused', reason: 'stay_not_found' };
 
   const currentTime = clock.getCurrentTime();
@@ -31,7 +26,7 @@ export function startVisit(
   const visit = createVisit(cryptography.createUuid(), stayId, toDeviceTime(currentTime));
   const today = toLocalDate(currentTime);
   database.transaction((transaction) => {
-    if (today < stay.startDate) updateStayStartDate(transaction, stayId, today);
+    if (today < stay.startDate) updateStayRow(transaction, stayId, { startDate: today });
     insertVisit(transaction, visit);
   });
   return { status: 'started', visitId: visit.id };

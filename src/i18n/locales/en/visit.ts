@@ -12,7 +12,7 @@ export const visit = {
   finish: 'Finish visit',
   overdue: {
     message: 'Forgot to finish?',
-    action: 'Set the end time',
+    action: 'Set end time',
   },
   tasks: {
     title: 'Tasks',
@@ -70,9 +70,8 @@ export const visit = {
   },
   attention: {
     label: 'Needs your attention',
-    description: 'Alerts the owner at the top of the card.',
+    description: 'Leads the owner’s card.',
     advice: 'Explain in the note. If it’s urgent, call.',
-    callFailed: 'This device can’t make calls. The number is {{phone}}.',
     call: 'Call {{ownerName}}',
   },
   menu: {

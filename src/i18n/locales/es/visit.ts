@@ -73,9 +73,8 @@ export const visit: StringTable['visit'] = {
   },
   attention: {
     label: 'Requiere tu atención',
-    description: 'Avisa al cliente al principio del informe.',
+    description: 'Encabeza el informe.',
     advice: 'Explícalo en la nota. Si es urgente, llama.',
-    callFailed: 'Este dispositivo no puede llamar. El número es {{phone}}.',
     call: 'Llamar a {{ownerName}}',
   },
   menu: {

@@ -73,9 +73,8 @@ export const visit: StringTable['visit'] = {
   },
   attention: {
     label: 'À surveiller',
-    description: 'Alerte le client en tête du compte rendu.',
+    description: 'En tête du compte rendu.',
     advice: 'Expliquez dans la note. En cas d’urgence, appelez.',
-    callFailed: 'Cet appareil ne peut pas appeler. Le numéro est le {{phone}}.',
     call: 'Appeler {{ownerName}}',
   },
   menu: {
