@@ -109,7 +109,7 @@ test('settings and deletion', async ({ phone, page, t, usesLongestContent, saveS
   await saveScreenshot('settings-language');
   await page.getByRole('radio', { name: t('settings.system') }).click();
 
-  await phone.getButton(t('account.deletion.title')).scrollIntoViewIfNeeded();
+  await phone.getButton(t('account.deletion.title')).hover();
   await saveScreenshot('settings-bottom');
 
   await phone.pressButton(t('settings.signOut.label'));

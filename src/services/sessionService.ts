@@ -19,9 +19,9 @@ const erasures = new WeakMap<AccountScope, Promise<void>>();
 /** `account_not_found` confirms a deletion only on the phone that requested it. */
 async function handleUnauthorized(scope: AccountScope, error: ApiError): Promise<void> {
   if (!isActiveScope(scope)) return;
-  const isDeletionRequested = getSitter(scope.database).deletionRequestedAt !== null;
-  if (isDeletionRequested && error.code === 'account_not_found') await eraseAccount(scope);
-  else await endSession(scope, 'expired');
+  if (error.code !== 'account_not_found') await endSession(scope, 'expired');
+  else if (getSitter(scope.database).deletionRequestedAt !== null) await eraseAccount(scope);
+  else await endSession(scope, 'deleted');
 }
 
 async function openAccount(
@@ -71,20 +71,15 @@ export async function replaceToken(scope: AccountScope, token: string): Promise<
 
 /** Uses no network. Rejects when the keychain or the account's database cannot be read. */
 export async function restoreSession(dependencies: AppDependencies): Promise<void> {
-  const { preferenceStorage, secureStorage } = dependencies;
-  const sitterId = await preferenceStorage.getItem(SITTER_ID_KEY);
+  const hasResumedErasure = await resumeErasure(dependencies);
 
-  const deletedSitterId = await preferenceStorage.getItem(DELETED_SITTER_ID_KEY);
-  if (deletedSitterId) {
-    const isOtherAccountSignedIn = sitterId !== null && sitterId !== deletedSitterId;
-    if (!isOtherAccountSignedIn) await endSession(dependencies, 'deleted');
-    await deleteLocalData(dependencies, deletedSitterId);
-    if (!isOtherAccountSignedIn) return;
-  }
-
+  const sitterId = await dependencies.preferenceStorage.getItem(SITTER_ID_KEY);
   // The iOS keychain outlives an uninstall, so a token without a sitter id is ignored.
-  const token = sitterId && (await secureStorage.getItem(TOKEN_KEY));
-  if (!token) return setSession({ status: 'signed_out', reason: null });
+  const token = sitterId && (await dependencies.secureStorage.getItem(TOKEN_KEY));
+  if (!token) {
+    setSession({ status: 'signed_out', reason: hasResumedErasure ? 'deleted' : null });
+    return;
+  }
 
   const scope = await openAccount(dependencies, sitterId, token);
   // Every screen reads this row. Without it, startup fails here instead of the first render.
@@ -95,7 +90,7 @@ export async function restoreSession(dependencies: AppDependencies): Promise<voi
 /** Removes the credentials. The account's database and files stay on the phone. */
 export async function endSession(
   dependencies: AppDependencies,
-  reason: SignOutReason | null
+  reason: SignOutReason
 ): Promise<void> {
   // The state changes first, so that a response that arrives meanwhile stores no token.
   setSession({ status: 'signed_out', reason });
@@ -115,6 +110,17 @@ async function deleteLocalData(dependencies: AppDependencies, sitterId: string):
   } catch (error) {
     console.warn('Local account deletion failed and resumes at the next launch', error);
   }
+}
+
+/** Returns whether an erasure had been interrupted. */
+async function resumeErasure(dependencies: AppDependencies): Promise<boolean> {
+  const deletedSitterId = await dependencies.preferenceStorage.getItem(DELETED_SITTER_ID_KEY);
+  if (deletedSitterId === null) return false;
+
+  const sitterId = await dependencies.preferenceStorage.getItem(SITTER_ID_KEY);
+  if (sitterId === deletedSitterId) await endSession(dependencies, 'deleted');
+  await deleteLocalData(dependencies, deletedSitterId);
+  return true;
 }
 
 async function runErasure(scope: AccountScope): Promise<void> {

@@ -63,10 +63,10 @@ const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: SPACING.sm },
   box: {
     flex: 1,
-    height: 62,
+    height: 58,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.field,
+    borderRadius: RADII.photo,
     borderWidth: BORDER_WIDTH,
   },
   // iOS sends no touch to a view whose opacity is below 0.01.

@@ -7,6 +7,7 @@ import {
   type FieldError,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AccentPicker } from './AccentPicker';
 import { LogoField } from './LogoField';
@@ -17,6 +18,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
 import { SampleReportCard } from '@/components/reportCard/SampleReportCard';
 import { MAX_BUSINESS_NAME_LENGTH } from '@/config/limits';
+import { BORDER_WIDTH, RADII, SPACING } from '@/config/theme';
 import type { BusinessProfileValues } from '@/domain/businessProfile';
 import { normalizeLine } from '@/domain/text';
 import { LANGUAGES } from '@/domain/types';
@@ -38,7 +40,7 @@ interface ProfileFormProps {
 /** The whole page takes the selected accent before it is saved. */
 export function ProfileForm({ control, header, footer, children }: ProfileFormProps) {
   const { t } = useTranslation();
-  const { colorScheme } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { fileStorage } = useDependencies();
   const sitter = useSitter();
   const businessName = normalizeLine(useWatch({ control, name: 'businessName' }));
@@ -90,14 +92,25 @@ export function ProfileForm({ control, header, footer, children }: ProfileFormPr
         />
         <AccentPicker value={accentColor.value} onChange={accentColor.onChange} />
         <FormField label={t('account.profile.preview')}>
-          <SampleReportCard
-            businessName={businessName || t('account.profile.businessNamePlaceholder')}
-            logoUri={logoUri}
-            accentColor={accentColor.value}
-            language={defaultLang.value}
-          />
+          <View
+            style={[
+              styles.cardFrame,
+              { borderColor: colors.controlBorder, backgroundColor: colors.surface },
+            ]}
+          >
+            <SampleReportCard
+              businessName={businessName || t('account.profile.businessNamePlaceholder')}
+              logoUri={logoUri}
+              accentColor={accentColor.value}
+              language={defaultLang.value}
+            />
+          </View>
         </FormField>
       </Screen>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  cardFrame: { padding: SPACING.xs, borderRadius: RADII.sheet, borderWidth: BORDER_WIDTH },
+});

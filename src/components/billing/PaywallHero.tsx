@@ -1,16 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { getTheme, PAGE_MARGIN, RADII, SPACING } from '@/config/theme';
-import type { PaywallReason } from '@/navigation/routes';
 import { useTheme } from '@/providers/ThemeProvider';
 
 const MAX_NARROW_SCREEN_WIDTH = 375;
 
-export function PaywallHero({ reason }: { reason: PaywallReason }) {
-  const { t } = useTranslation();
+interface PaywallHeroProps {
+  headline: string;
+  message: string;
+}
+
+export function PaywallHero({ headline, message }: PaywallHeroProps) {
   const { accentFill, surface } = getTheme('light', useTheme().accentColor).colors;
   const isNarrow = useWindowDimensions().width <= MAX_NARROW_SCREEN_WIDTH;
 
@@ -25,10 +27,10 @@ export function PaywallHero({ reason }: { reason: PaywallReason }) {
         tone="onAccent"
         style={!isNarrow && styles.headline}
       >
-        {t('billing.headline')}
+        {headline}
       </Text>
       <Text variant="label" weight="semiBold" tone="onAccent">
-        {t(`billing.reasons.${reason}`)}
+        {message}
       </Text>
     </View>
   );

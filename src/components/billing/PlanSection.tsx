@@ -29,22 +29,12 @@ export function PlanSection() {
   const date = expiresAt === null ? '' : formatDate(toLocalDate(expiresAt), 'withYear', language);
   const openPaywall = () => navigation.navigate('Paywall', { reason: 'settings' });
 
-  function listActions(): LabeledAction[] {
-    if (status === 'lifetime') return [];
-    if (isPro)
-      return [
-        manageSubscriptionAction,
-        { label: t('billing.plan.switchToLifetime'), onPress: openPaywall },
-      ];
-    if (isAwaitingVerification) return [{ label: t('billing.checkAgain'), onPress: verifyAgain }];
-    return [
-      {
-        label: t(status === 'expired' ? 'billing.plan.renew' : 'billing.plan.upgrade'),
-        onPress: openPaywall,
-      },
-    ];
+  function getPurchaseAction(): LabeledAction {
+    if (isPro) return { label: t('billing.plan.switchToLifetime'), onPress: openPaywall };
+    if (isAwaitingVerification) return { label: t('billing.checkAgain'), onPress: verifyAgain };
+    const label = t(status === 'expired' ? 'billing.plan.renew' : 'billing.plan.upgrade');
+    return { label, onPress: openPaywall };
   }
-  const actions = listActions();
 
   return (
     <Card variant="tinted">
@@ -65,17 +55,22 @@ export function PlanSection() {
         </View>
       </View>
       {isAwaitingVerification && !isPro && <PurchaseNoticeBanner notice="verification_delayed" />}
-      {actions.length > 0 && (
+      {status !== 'lifetime' && (
         <View style={styles.actions}>
-          {actions.map((action) => (
+          <Button
+            {...getPurchaseAction()}
+            variant={isPro ? 'soft' : 'primary'}
+            size="compact"
+            style={styles.action}
+          />
+          {status !== 'free' && (
             <Button
-              key={action.label}
-              {...action}
-              variant={isPro ? 'soft' : 'primary'}
+              {...manageSubscriptionAction}
+              variant="soft"
               size="compact"
               style={styles.action}
             />
-          ))}
+          )}
         </View>
       )}
     </Card>

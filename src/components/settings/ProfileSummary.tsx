@@ -24,7 +24,9 @@ export function ProfileSummary() {
     >
       <BusinessLogo businessName={businessName} logoUri={logoUri} size={60} />
       <View style={styles.texts}>
-        <Text variant="header">{businessName}</Text>
+        <Text variant="header" numberOfLines={3}>
+          {businessName}
+        </Text>
         <Text variant="detail" tone={isUnsynced ? 'warning' : 'secondary'}>
           {t(isUnsynced ? 'settings.profileUnsynced' : 'settings.editProfile')}
         </Text>

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useDependencies } from '@/providers/DependenciesContext';
 import { endSession } from '@/services/sessionService';
 
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(): UseMutationResult<void, Error, void> {
   const dependencies = useDependencies();
-  return useMutation({ mutationFn: () => endSession(dependencies, 'requested') }).mutateAsync;
+  return useMutation({ mutationFn: () => endSession(dependencies, 'requested') });
 }

@@ -6,13 +6,13 @@ import { usePendingRevocationCount } from '../journal/usePendingRevocationCount'
 import { useDialog } from '@/providers/DialogProvider';
 
 /** Warns about pending revocations, which cannot be sent without a session. */
-export function useConfirmSignOut(): () => Promise<void> {
+export function useConfirmSignOut(): () => void {
   const { t } = useTranslation();
   const { confirmAction } = useDialog();
-  const signOut = useSignOut();
+  const { mutate: signOut } = useSignOut();
   const count = usePendingRevocationCount();
 
-  return async () => {
+  async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('settings.signOut.title'),
       confirmLabel: t('settings.signOut.label'),
@@ -24,6 +24,8 @@ export function useConfirmSignOut(): () => Promise<void> {
           }
         : { icon: 'log-out-outline', message: t('settings.signOut.message') }),
     });
-    if (isConfirmed) await signOut();
-  };
+    if (isConfirmed) signOut();
+  }
+
+  return () => void confirmSignOut();
 }

@@ -20,7 +20,11 @@ export function DeleteAccountScreen() {
   const { confirmAction } = useDialog();
   const getErrorMessage = useErrorMessage();
   const manageSubscriptionAction = useManageSubscription();
-  const { mutateAsync: deleteAccount, error } = useAccountMutation(requestAccountDeletion, {
+  const {
+    mutate: deleteAccount,
+    isPending,
+    error,
+  } = useAccountMutation(requestAccountDeletion, {
     meta: { handlesError: true },
   });
 
@@ -32,7 +36,7 @@ export function DeleteAccountScreen() {
       message: t('account.deletion.confirmMessage', { businessName }),
       confirmLabel: t('account.deletion.confirm'),
     });
-    if (isConfirmed) await deleteAccount();
+    if (isConfirmed) deleteAccount();
   }
 
   return (
@@ -52,7 +56,8 @@ export function DeleteAccountScreen() {
             variant="danger"
             icon="trash"
             label={t('account.deletion.submit')}
-            onPress={handleDelete}
+            isLoading={isPending}
+            onPress={() => void handleDelete()}
           />
         </>
       }
@@ -60,6 +65,11 @@ export function DeleteAccountScreen() {
       <IconHeading icon="warning" tone="danger" title={t('account.deletion.heading')}>
         {t('account.deletion.introduction')}
       </IconHeading>
+      <Banner
+        icon="card"
+        message={t('account.deletion.subscriptionWarning')}
+        action={manageSubscriptionAction}
+      />
       <SettingsGroup title={t('account.deletion.lossesTitle')}>
         <SettingsRow
           icon="paw"
@@ -80,11 +90,6 @@ export function DeleteAccountScreen() {
           description={t('account.deletion.profileDetail')}
         />
       </SettingsGroup>
-      <Banner
-        icon="card"
-        message={t('account.deletion.subscriptionWarning')}
-        action={manageSubscriptionAction}
-      />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ interface StartupErrorScreenProps {
 
 export function StartupErrorScreen({ onRetry }: StartupErrorScreenProps) {
   const { t } = useTranslation();
-  const signOut = useSignOut();
+  const { mutateAsync: signOut } = useSignOut();
 
   // Without a session, startup reads neither the keychain nor a database.
   const handleSignInAgain = () => signOut().finally(onRetry);

@@ -13,12 +13,14 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useProducts } from '@/hooks/billing/useProducts';
 import { usePurchase } from '@/hooks/billing/usePurchase';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { ScreenProps } from '@/navigation/routes';
 import type { ProductId } from '@/platform/billing';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { reason } = route.params;
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const purchase = usePurchase();
   const { products, isLoading, loadProducts } = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>('visitail.pro.yearly');
@@ -30,7 +32,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     offeredProducts.find(({ productId }) => productId === selectedId) ?? offeredProducts[0];
 
   function handleContinue() {
-    if (reason === 'client_limit') navigation.replace('ClientForm', {});
+    // When Pro expires with the form open, the form below still holds what was typed.
+    const isAboveClientForm = navigation.getState().routes.at(-2)?.name === 'ClientForm';
+    if (reason === 'client_limit' && !isAboveClientForm) navigation.replace('ClientForm', {});
     else navigation.goBack();
   }
 
@@ -44,6 +48,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     );
   }
 
+  // On a short screen it follows the prices, which are then visible without scrolling.
+  const comparison = !purchase.isUpgrade && <PlanComparison />;
   const restoreButton = (
     <Button
       variant="text"
@@ -69,9 +75,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         />
       }
     >
-      <PaywallHero reason={reason} />
-      {purchase.hasRenewingSubscription && <CancelYearlyBanner />}
-      {!purchase.isUpgrade && <PlanComparison />}
+      <PaywallHero
+        headline={t(purchase.isUpgrade ? 'billing.upgradeHeadline' : 'billing.headline')}
+        message={t(purchase.isUpgrade ? 'billing.upgradeMessage' : `billing.reasons.${reason}`)}
+      />
+      {!isShortScreen && comparison}
       {selectedProduct && (
         <ProductPicker
           products={offeredProducts}
@@ -80,6 +88,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         />
       )}
       {!selectedProduct && isLoading && <LoadingState message={t('billing.loadingPrices')} />}
+      {isShortScreen && comparison}
+      {purchase.hasRenewingSubscription && <CancelYearlyBanner />}
     </Screen>
   );
 }

@@ -62,7 +62,10 @@ export function SettingsScreen() {
         />
         <RevokeAllJournalsRow />
       </SettingsGroup>
-      <SettingsGroup title={t('settings.about')}>
+      <SettingsGroup
+        title={t('settings.about')}
+        footnote={t('settings.version', { version: Constants.expoConfig?.version })}
+      >
         <SettingsRow
           icon="shield-checkmark"
           tone="info"
@@ -73,12 +76,6 @@ export function SettingsScreen() {
           icon="document-text"
           label={t('settings.legal.terms')}
           onPress={() => openLegalPage('terms')}
-        />
-        <SettingsRow
-          icon="paw"
-          tone="neutral"
-          label={t('settings.version')}
-          value={Constants.expoConfig?.version}
         />
       </SettingsGroup>
       <SettingsGroup title={t('settings.account')}>

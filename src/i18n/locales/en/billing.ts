@@ -3,10 +3,12 @@ export const billing = {
   restore: 'Restore',
   restorePurchases: 'Restore purchases',
   headline: 'Every client.\nEvery visit, live.',
+  upgradeHeadline: 'Pay once.\nKeep Pro for good.',
+  upgradeMessage: 'Everything in your yearly plan, with no renewal to think about.',
   reasons: {
     client_limit: 'Free covers one client. Go Pro to add as many as you like.',
     journal: 'With Pro, one private link shows owners the whole stay.',
-    settings: 'Unlimited clients, and a live journal for every stay.',
+    settings: 'Take on as many clients as you like, and share a live journal of each stay.',
   },
   comparison: {
     free: 'Free',
@@ -100,12 +102,12 @@ export const billing = {
       lifetime: 'Pro Lifetime',
     },
     details: {
-      free: 'One client, with unlimited visits and cards.',
+      free: 'One client, unlimited visits',
       renewing: 'Renews on {{date}}',
       ending: 'Ends on {{date}}',
       expired:
         'Ended on {{date}}. Your clients and visits still work; new clients and journals need Pro.',
-      lifetime: 'Unlimited clients and live journals, for good.',
+      lifetime: 'Unlimited clients and live journals',
     },
     upgrade: 'Upgrade to Pro',
     renew: 'Renew Pro',

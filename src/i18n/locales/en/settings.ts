@@ -21,7 +21,7 @@ export const settings = {
     termsShort: 'Terms',
     openFailed: 'Couldn’t open the page. Check that a browser is installed.',
   },
-  version: 'Version',
+  version: 'Visitail version {{version}}',
   account: 'Account',
   signOut: {
     label: 'Sign out',

@@ -5,6 +5,8 @@ export const billing: StringTable['billing'] = {
   restore: 'Restaurar',
   restorePurchases: 'Restaurar compras',
   headline: 'Cada cliente.\nCada visita, en directo.',
+  upgradeHeadline: 'Paga una vez.\nPro para siempre.',
+  upgradeMessage: 'Todo lo de tu plan anual, sin pensar más en renovaciones.',
   reasons: {
     client_limit: 'El plan gratis incluye un cliente. Con Pro, añade los que quieras.',
     journal: 'Con Pro, un enlace privado muestra toda la estancia a tus clientes.',
@@ -103,12 +105,12 @@ export const billing: StringTable['billing'] = {
       lifetime: 'Pro de por vida',
     },
     details: {
-      free: 'Un cliente, con visitas e informes ilimitados.',
+      free: 'Un cliente, visitas ilimitadas',
       renewing: 'Se renueva el {{date}}',
       ending: 'Termina el {{date}}',
       expired:
         'Terminó el {{date}}. Tus clientes y visitas siguen disponibles; para nuevos clientes y diarios necesitas Pro.',
-      lifetime: 'Clientes ilimitados y diarios en directo, para siempre.',
+      lifetime: 'Clientes ilimitados y diarios en directo',
     },
     upgrade: 'Pasar a Pro',
     renew: 'Renovar Pro',

@@ -2,7 +2,7 @@ import type { StringTable } from '../en';
 
 export const settings: StringTable['settings'] = {
   title: 'Ajustes',
-  editProfile: 'Editar nombre, logo y color',
+  editProfile: 'Nombre, logo y color',
   profileUnsynced: 'Guardado, falta sincronizar',
   preferences: 'Preferencias',
   language: 'Idioma de la app',
@@ -23,7 +23,7 @@ export const settings: StringTable['settings'] = {
     termsShort: 'Condiciones',
     openFailed: 'No se pudo abrir la página. Comprueba que tienes un navegador.',
   },
-  version: 'Versión',
+  version: 'Visitail, versión {{version}}',
   account: 'Cuenta',
   signOut: {
     label: 'Cerrar sesión',

@@ -5,6 +5,8 @@ export const billing: StringTable['billing'] = {
   restore: 'Restaurer',
   restorePurchases: 'Restaurer les achats',
   headline: 'Chaque client.\nChaque visite, en direct.',
+  upgradeHeadline: 'Un seul paiement.\nPro pour toujours.',
+  upgradeMessage: 'Tout votre abonnement annuel, sans plus penser au renouvellement.',
   reasons: {
     client_limit: 'L’offre gratuite comprend un client. Avec Pro, ajoutez-en sans limite.',
     journal: 'Avec Pro, un lien privé montre tout le séjour à vos clients.',
@@ -103,12 +105,12 @@ export const billing: StringTable['billing'] = {
       lifetime: 'Pro à vie',
     },
     details: {
-      free: 'Un client, visites et comptes rendus illimités.',
+      free: 'Un client, visites illimitées',
       renewing: 'Renouvellement le {{date}}',
       ending: 'Prend fin le {{date}}',
       expired:
         'Depuis le {{date}}. Vos clients et visites restent utilisables ; les nouveaux clients et les journaux demandent Pro.',
-      lifetime: 'Clients illimités et journaux en direct, pour toujours.',
+      lifetime: 'Clients illimités et journaux en direct',
     },
     upgrade: 'Passer à Pro',
     renew: 'Renouveler Pro',

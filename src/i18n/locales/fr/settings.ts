@@ -2,7 +2,7 @@ import type { StringTable } from '../en';
 
 export const settings: StringTable['settings'] = {
   title: 'Réglages',
-  editProfile: 'Modifier nom, logo et couleur',
+  editProfile: 'Nom, logo et couleur',
   profileUnsynced: 'Enregistré, à synchroniser',
   preferences: 'Préférences',
   language: 'Langue',
@@ -23,7 +23,7 @@ export const settings: StringTable['settings'] = {
     termsShort: 'Conditions',
     openFailed: 'Impossible d’ouvrir la page. Vérifiez qu’un navigateur est installé.',
   },
-  version: 'Version',
+  version: 'Visitail version {{version}}',
   account: 'Compte',
   signOut: {
     label: 'Se déconnecter',
