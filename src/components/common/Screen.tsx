@@ -47,6 +47,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(TabBarLayoutContext)?.height;
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const { colors } = theme;
   const isAlwaysDark = background === 'frame' || background === 'photoViewer';
@@ -76,12 +77,17 @@ export function Screen({
           <BackdropCircles isTinted={background === 'tinted'} />
         )}
         {backdrop}
-        {header}
+        {header ? (
+          <View style={[styles.header, isScrolled && { borderBottomColor: colors.controlBorder }]}>
+            {header}
+          </View>
+        ) : null}
         {body === 'scroll' ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
             bottomOffset={footerHeightAboveKeyboard + CARET_CLEARANCE}
             keyboardShouldPersistTaps="handled"
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
             style={styles.fill}
             contentContainerStyle={[
               styles.scrollContent,
@@ -120,6 +126,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  header: { borderBottomWidth: 1, borderBottomColor: FIXED_COLORS.transparent },
   scrollContent: {
     flexGrow: 1,
     gap: SPACING.lg,

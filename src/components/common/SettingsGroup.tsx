@@ -25,7 +25,12 @@ export function SettingsGroup({ title, footnote, children }: SettingsGroupProps)
       <Card style={styles.card}>
         <View style={styles.rows}>
           {Children.map(children, (row) =>
-            row ? <View style={[styles.row, { borderTopColor: colors.divider }]}>{row}</View> : null
+            row ? (
+              <View style={styles.row}>
+                <View style={[styles.divider, { backgroundColor: colors.divider }]} />
+                {row}
+              </View>
+            ) : null
           )}
         </View>
       </Card>
@@ -42,7 +47,8 @@ const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   caption: { paddingHorizontal: SPACING.xs },
   card: { paddingVertical: 2, paddingHorizontal: 14 },
-  // With the rows' negative margin, this clips the divider above the first row.
+  // These clip the divider of the first row, and of a child that renders nothing.
   rows: { overflow: 'hidden' },
-  row: { marginTop: -1, borderTopWidth: 1 },
+  row: { marginTop: -1, overflow: 'hidden' },
+  divider: { position: 'absolute', width: '100%', height: 1 },
 });

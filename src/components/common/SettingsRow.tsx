@@ -73,5 +73,5 @@ export function SettingsRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  value: { maxWidth: '36%', marginRight: -SPACING.xs },
+  value: { maxWidth: '36%' },
 });
