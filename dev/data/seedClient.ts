@@ -8,6 +8,7 @@ import {
 } from './rowFactories';
 import type { ClientSeed, DemoPhotoName, PetSeed, VisitSeed } from './seedTypes';
 
+import { findVisitDetails } from '@/database/queries/detailQueries';
 import { photos } from '@/database/schema/visits';
 import { addLocalDays, MINUTE_MS, toInstant, toLocalDate } from '@/domain/time';
 import type { Client, EpochMs, LocalDate, Medication, Pet, Stay, Visit } from '@/domain/types';
@@ -79,6 +80,7 @@ async function seedVisit(
     minutesSinceEnd = 0,
     isCardSent,
     photos: photoNames = [],
+    hasMissingPhoto,
     medicationOutcome,
     ...overrides
   } = seed;
@@ -96,6 +98,8 @@ async function seedVisit(
 
   for (const [sortIndex, name] of photoNames.entries())
     await seedPhoto(scope, client.id, visit, name, sortIndex);
+  const missingPhoto = hasMissingPhoto && findVisitDetails(scope.database, visit.id)?.photos[0];
+  if (missingPhoto) await scope.fileStorage.deleteFile(missingPhoto.localUri);
   if (!medicationOutcome) return visit;
 
   for (const pet of pets) {

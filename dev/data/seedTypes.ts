@@ -16,6 +16,8 @@ export interface VisitSeed extends Partial<Visit> {
   minutesSinceEnd?: number;
   isCardSent?: boolean;
   photos?: DemoPhotoName[];
+  /** Deletes the file of the cover photo, as a restore without files does. */
+  hasMissingPhoto?: boolean;
   /** Recorded for every medication of the client's pets. */
   medicationOutcome?: MedicationOutcome;
 }
