@@ -7,6 +7,11 @@ export const CARD_HEIGHT = 450;
 export const CARD_WIDTH_PX = 1080;
 export const CARD_HEIGHT_PX = 1350;
 
+export const MIN_PHOTO_HEIGHT = 70;
+export const MAX_PHOTO_GAP = 4;
+const TWO_PHOTO_ROWS_HEIGHT = 2 * MIN_PHOTO_HEIGHT + MAX_PHOTO_GAP;
+const MAX_PREFERRED_ROW_PHOTO_COUNT = 4;
+
 export interface CardDensity {
   margin: number;
   gap: number;
@@ -100,7 +105,7 @@ const DENSEST: CardDensity = {
   chipPadding: 0.5,
   noteSize: 8,
   notePadding: 3.5,
-  minFreeHeight: 70,
+  minFreeHeight: MIN_PHOTO_HEIGHT,
 };
 const DENSITIES = [SPACIOUS, REGULAR, COMPACT, DENSE, DENSEST];
 
@@ -116,9 +121,29 @@ const NOTE_ONLY_DENSITIES: CardDensity[] = [
   ...DENSITIES.map((density) => ({ ...density, minFreeHeight: 2 })),
 ];
 
+/** Without a note either, the tasks are centered below a heading of `noteSize`. */
+const TASKS_ONLY: CardDensity = {
+  ...SPACIOUS,
+  noteSize: 23,
+  chipSize: 14,
+  chipPadding: 5,
+  minFreeHeight: 80,
+};
+
+function listDensities(note: string, photoCount: number): CardDensity[] {
+  if (photoCount === 0) return note ? NOTE_ONLY_DENSITIES : [TASKS_ONLY, ...NOTE_ONLY_DENSITIES];
+  if (photoCount <= MAX_PREFERRED_ROW_PHOTO_COUNT) return DENSITIES;
+  // Only the densest layout puts more photos than that in one row.
+  return DENSITIES.map((density) =>
+    density === DENSEST
+      ? density
+      : { ...density, minFreeHeight: Math.max(density.minFreeHeight, TWO_PHOTO_ROWS_HEIGHT) }
+  );
+}
+
 /** Returns the layouts to measure, in order of preference. The card takes the first that fits. */
-export function listCardLayouts(note: string, hasPhotos: boolean): CardLayout[] {
-  const densities = hasPhotos ? DENSITIES : NOTE_ONLY_DENSITIES;
+export function listCardLayouts(note: string, photoCount: number): CardLayout[] {
+  const densities = listDensities(note, photoCount);
   const joinedNote = joinNoteLines(note);
   const joinedLayouts = [...densities, ...ZOOMED_DENSITIES].map((density) => ({
     ...density,

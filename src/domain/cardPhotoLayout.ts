@@ -26,11 +26,12 @@ const MOSAICS: Record<number, Mosaic[]> = {
 };
 
 /** The share of a vertical crop that is taken from the top. A pet's head is usually above center. */
-const TOP_CROP_RATIO = 0.28;
+const TOP_CROP_RATIO = 0.22;
 /** A vertical crop removes heads, whereas a horizontal one mostly removes background. */
 const VERTICAL_CROP_PENALTY = 1.4;
 /** A single row is narrowed and centered instead of showing less of its photos' height. */
-const MIN_VISIBLE_HEIGHT_RATIO = 0.45;
+const MIN_VISIBLE_HEIGHT_RATIO = 0.42;
+const NARROW_ROW_VISIBLE_HEIGHT_RATIO = 0.65;
 
 /** Photos of one orientation get equal frames, whatever their exact proportions. */
 function getNominalAspectRatio(photo: Size): number {
@@ -55,7 +56,9 @@ function splitFrame(
 }
 
 function layoutRow(photos: Size[], row: Frame, gap: number): Frame[] {
-  return splitFrame(row, 'columns', photos.map(getNominalAspectRatio), gap);
+  // The square root keeps a portrait photo from becoming a narrow strip beside landscape ones.
+  const weights = photos.map((photo) => Math.sqrt(getNominalAspectRatio(photo)));
+  return splitFrame(row, 'columns', weights, gap);
 }
 
 function layoutColumn(photos: Size[], column: Frame, gap: number): Frame[] {
@@ -65,12 +68,10 @@ function layoutColumn(photos: Size[], column: Frame, gap: number): Frame[] {
 
 function layoutSingleRow(photos: Size[], area: Size, gap: number): Frame[] {
   const uncroppedWidth = sumValues(photos.map(getNominalAspectRatio)) * area.height;
-  const width = Math.min(area.width, uncroppedWidth / MIN_VISIBLE_HEIGHT_RATIO);
-  return layoutRow(
-    photos,
-    { left: (area.width - width) / 2, top: 0, width, height: area.height },
-    gap
-  );
+  const fillsWidth = uncroppedWidth / area.width >= MIN_VISIBLE_HEIGHT_RATIO;
+  const width = fillsWidth ? area.width : uncroppedWidth / NARROW_ROW_VISIBLE_HEIGHT_RATIO;
+  const row = { left: (area.width - width) / 2, top: 0, width, height: area.height };
+  return layoutRow(photos, row, gap);
 }
 
 function layoutMosaic(
@@ -95,12 +96,17 @@ function getCropPenalty(photo: Size, frame: Size): number {
 }
 
 /** Returns a frame for each photo, in order, from the arrangement that crops the photos least. */
-export function layoutCardPhotos(photos: Size[], area: Size, gap: number): Frame[] {
+export function layoutCardPhotos(
+  photos: Size[],
+  area: Size,
+  { gap, minHeight }: { gap: number; minHeight: number }
+): Frame[] {
   const getTotalPenalty = (frames: Frame[]): number =>
     sumValues(frames.map((frame, index) => getCropPenalty(photos[index] ?? frame, frame)));
 
   return (MOSAICS[photos.length] ?? [])
     .map((mosaic) => layoutMosaic(mosaic, photos, area, gap))
+    .filter((frames) => frames.every((frame) => frame.height >= minHeight))
     .reduce(
       (best, frames) => (getTotalPenalty(frames) < getTotalPenalty(best) ? frames : best),
       layoutSingleRow(photos, area, gap)

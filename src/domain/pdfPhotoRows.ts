@@ -3,7 +3,7 @@ import { sumValues } from './sumValues';
 
 export const PHOTO_GAP_PT = 6;
 /** A larger print of a 640 px copy looks blurred. */
-const MAX_ROW_HEIGHT_PT = 400;
+const MAX_SINGLE_ROW_HEIGHT_PT = 400;
 
 export interface PhotoRow<Photo> {
   photos: Photo[];
@@ -13,34 +13,30 @@ export interface PhotoRow<Photo> {
 /** Returns the row in which `photos`, uncropped and equally high, span `width`. */
 function justifyRow<Photo extends Size>(photos: Photo[], width: number): PhotoRow<Photo> {
   const photosWidth = width - PHOTO_GAP_PT * (photos.length - 1);
-  return {
-    photos,
-    height: Math.min(MAX_ROW_HEIGHT_PT, photosWidth / sumValues(photos.map(getAspectRatio))),
-  };
+  return { photos, height: photosWidth / sumValues(photos.map(getAspectRatio)) };
 }
 
-/** Returns the area that the photos cover once `rows` are shrunk to `maxHeight`. */
-function getCoveredArea(rows: PhotoRow<Size>[], maxHeight: number): number {
-  const scale = Math.min(1, maxHeight / sumValues(rows.map((row) => row.height)));
-  return sumValues(
-    rows.map((row) => sumValues(row.photos.map(getAspectRatio)) * (row.height * scale) ** 2)
-  );
+/** Taller rows show larger photos, until they must shrink and no longer span the page. */
+function scoreRows(rows: PhotoRow<Size>[], maxHeight: number): number {
+  const heightRatio = sumValues(rows.map((row) => row.height)) / maxHeight;
+  return heightRatio <= 1 ? heightRatio : 1 / heightRatio ** 2;
 }
 
-/** Returns `photos` in one row or in two, whichever shows them larger within `area`. */
+/** Returns `photos`, in order, in the one or two rows that best fill `area`. */
 export function layoutPhotoRows<Photo extends Size>(
   photos: Photo[],
   area: Size
 ): PhotoRow<Photo>[] {
   if (photos.length === 0) return [];
-  const singleRow = [justifyRow(photos, area.width)];
-  if (photos.length === 1) return singleRow;
 
-  const splitIndex = Math.floor(photos.length / 2);
-  const twoRows = [photos.slice(0, splitIndex), photos.slice(splitIndex)].map((rowPhotos) =>
-    justifyRow(rowPhotos, area.width)
-  );
-  return getCoveredArea(twoRows, area.height) > getCoveredArea(singleRow, area.height)
-    ? twoRows
-    : singleRow;
+  const singleRowHeight = justifyRow(photos, area.width).height;
+  let bestRows = [{ photos, height: Math.min(singleRowHeight, MAX_SINGLE_ROW_HEIGHT_PT) }];
+  for (let splitIndex = 1; splitIndex < photos.length; splitIndex += 1) {
+    const rows = [
+      justifyRow(photos.slice(0, splitIndex), area.width),
+      justifyRow(photos.slice(splitIndex), area.width),
+    ];
+    if (scoreRows(rows, area.height) > scoreRows(bestRows, area.height)) bestRows = rows;
+  }
+  return bestRows;
 }

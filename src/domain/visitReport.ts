@@ -12,8 +12,8 @@ export interface ReportMedication {
   label: string;
   petName: string;
   doseLabel: string;
-  /** "Not given", or the time of the dose. Null for a dose that was recorded after the visit. */
-  statusLabel: string | null;
+  /** "Not given", the time of the dose, or "Given" when it was recorded after the visit. */
+  statusLabel: string;
 }
 
 /** A visit as text in the client's language. */

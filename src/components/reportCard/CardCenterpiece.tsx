@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useCardMetrics } from './CardMetricsContext';
 import { CardNote } from './CardNote';
 import { CardPanel } from './CardPanel';
+import { CardTasks } from './CardTasks';
 import { CardText } from './CardText';
 
 import { RADII } from '@/config/theme';
-import type { Language } from '@/domain/types';
+import type { CardContent } from '@/domain/cardContent';
 import type { CardFit } from '@/hooks/reportCard/useCardFit';
 import { getTranslator } from '@/i18n/i18n';
 import { useTheme } from '@/providers/ThemeProvider';
@@ -46,8 +47,26 @@ function PawDivider() {
   );
 }
 
-/** Replaces the photos with the note, or with "Visit completed" when there is no note either. */
-export function CardCenterpiece({ language, fit }: { language: Language; fit: CardFit }) {
+function TaskSummary({ content }: { content: CardContent }) {
+  const { colors } = useTheme();
+  const { layout, unit } = useCardMetrics();
+  return (
+    <View style={{ gap: layout.gap * 1.5 * unit }}>
+      <CardText
+        size={layout.noteSize}
+        weight="extraBold"
+        color={colors.text}
+        style={styles.heading}
+      >
+        {getTranslator(content.language)('report.visitCompleted')}
+      </CardText>
+      <CardTasks content={content} isCentered />
+    </View>
+  );
+}
+
+/** Replaces the photos with the note, or with the tasks when there is no note either. */
+export function CardCenterpiece({ content, fit }: { content: CardContent; fit: CardFit }) {
   const { colors } = useTheme();
   const { layout, unit } = useCardMetrics();
   const hasNote = layout.note !== '';
@@ -57,32 +76,28 @@ export function CardCenterpiece({ language, fit }: { language: Language; fit: Ca
   const textAlign = layout.noteSize >= MIN_CENTERED_NOTE_SIZE ? 'center' : 'left';
 
   return (
-    <CardPanel style={styles.panel}>
-      <View key={fit.attemptKey} onLayout={fit.handleFreeAreaLayout} style={styles.spaceAbove}>
-        {hasOrnaments && (
-          <RoundBadge size={badgeSize}>
-            <MaterialCommunityIcons
-              name={hasNote ? 'format-quote-open' : 'check-bold'}
-              size={badgeSize * 0.6}
-              color={colors.accentText}
-            />
-          </RoundBadge>
+    <>
+      <CardPanel style={styles.panel}>
+        <View key={fit.attemptKey} onLayout={fit.handleFreeAreaLayout} style={styles.spaceAbove}>
+          {hasOrnaments && (
+            <RoundBadge size={badgeSize}>
+              <MaterialCommunityIcons
+                name={hasNote ? 'format-quote-open' : 'check-bold'}
+                size={badgeSize * 0.6}
+                color={colors.accentText}
+              />
+            </RoundBadge>
+          )}
+        </View>
+        {hasNote ? (
+          <CardNote style={{ textAlign, paddingHorizontal: layout.notePadding * unit }} />
+        ) : (
+          <TaskSummary content={content} />
         )}
-      </View>
-      {hasNote ? (
-        <CardNote style={{ textAlign, paddingHorizontal: layout.notePadding * unit }} />
-      ) : (
-        <CardText
-          size={layout.noteSize}
-          weight="extraBold"
-          color={colors.text}
-          style={styles.heading}
-        >
-          {getTranslator(language)('report.visitCompleted')}
-        </CardText>
-      )}
-      <View style={styles.spaceBelow}>{hasOrnaments && <PawDivider />}</View>
-    </CardPanel>
+        <View style={styles.spaceBelow}>{hasOrnaments && <PawDivider />}</View>
+      </CardPanel>
+      {hasNote && <CardTasks content={content} />}
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useCardMetrics } from './CardMetricsContext';
 
 import type { CardImage } from '@/domain/cardContent';
+import { MAX_PHOTO_GAP, MIN_PHOTO_HEIGHT } from '@/domain/cardLayout';
 import { getCoverCrop, layoutCardPhotos } from '@/domain/cardPhotoLayout';
 import type { Size } from '@/domain/geometry';
 
@@ -15,7 +16,10 @@ interface CardPhotosProps {
 
 export function CardPhotos({ photos, area, onLoad, onError }: CardPhotosProps) {
   const { layout, unit } = useCardMetrics();
-  const frames = layoutCardPhotos(photos, area, Math.min(4, layout.gap) * unit);
+  const frames = layoutCardPhotos(photos, area, {
+    gap: Math.min(MAX_PHOTO_GAP, layout.gap) * unit,
+    minHeight: (MIN_PHOTO_HEIGHT * unit) / layout.zoom,
+  });
   const borderRadius = (layout.gap + 4) * unit;
 
   // Android captures on a software canvas, which needs the core Image, and without its fade-in.

@@ -26,6 +26,7 @@ export function CardSurface({ scale, ref, children }: CardSurfaceProps) {
   return (
     <View
       ref={ref}
+      testID="report-card"
       collapsable={false}
       style={[styles.surface, dimensions, { backgroundColor: colors.tintedSurface }]}
     >

@@ -65,7 +65,7 @@ function MedicationRows({ content: { petNames, report } }: { content: CardConten
   );
 }
 
-export function CardTasks({ content }: { content: CardContent }) {
+export function CardTasks({ content, isCentered }: { content: CardContent; isCentered?: boolean }) {
   const theme = useTheme();
   const outcomeTones = useOutcomeTones();
   const { layout, unit } = useCardMetrics();
@@ -76,7 +76,13 @@ export function CardTasks({ content }: { content: CardContent }) {
   return (
     <>
       {tasks.length + chipMedications.length > 0 && (
-        <View style={[styles.chips, { gap: (1 + layout.gap * 0.4) * unit }]}>
+        <View
+          style={[
+            styles.chips,
+            isCentered && styles.centered,
+            { gap: (1 + layout.gap * 0.4) * unit },
+          ]}
+        >
           {tasks.map(({ code, label }, index) => (
             <CardChip key={index} icon={TASK_ICONS[code]} text={label} tone={theme.tasks[code]} />
           ))}
@@ -97,4 +103,5 @@ export function CardTasks({ content }: { content: CardContent }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap' },
+  centered: { justifyContent: 'center' },
 });

@@ -46,8 +46,8 @@ function FittedCard({
   onLogoError,
 }: FittedCardProps) {
   const scale = width / CARD_WIDTH;
-  const hasPhotos = content.photos.length > 0 || illustration !== undefined;
-  const fit = useCardFit(content, hasPhotos, scale);
+  const photoCount = illustration ? 1 : content.photos.length;
+  const fit = useCardFit(content, photoCount, scale);
   const { layout, freeArea } = fit;
   const [loadedUris, setLoadedUris] = useState<string[]>([]);
 
@@ -76,26 +76,32 @@ function FittedCard({
               />
             }
           />
-          {hasPhotos ? (
-            <View key={fit.attemptKey} onLayout={fit.handleFreeAreaLayout} style={styles.photoArea}>
-              {illustration}
-              {freeArea && (
-                <CardPhotos
-                  photos={content.photos}
-                  area={freeArea}
-                  onLoad={handleImageLoad}
-                  onError={onPhotoError}
-                />
-              )}
-            </View>
+          {photoCount === 0 ? (
+            <CardCenterpiece content={content} fit={fit} />
           ) : (
-            <CardCenterpiece language={content.language} fit={fit} />
-          )}
-          <CardTasks content={content} />
-          {hasPhotos && layout.note !== '' && (
-            <CardPanel>
-              <CardNote />
-            </CardPanel>
+            <>
+              <View
+                key={fit.attemptKey}
+                onLayout={fit.handleFreeAreaLayout}
+                style={styles.photoArea}
+              >
+                {illustration}
+                {freeArea && (
+                  <CardPhotos
+                    photos={content.photos}
+                    area={freeArea}
+                    onLoad={handleImageLoad}
+                    onError={onPhotoError}
+                  />
+                )}
+              </View>
+              <CardTasks content={content} />
+              {layout.note !== '' && (
+                <CardPanel>
+                  <CardNote />
+                </CardPanel>
+              )}
+            </>
           )}
         </CardSurface>
       </CardMetricsContext>

@@ -31,14 +31,14 @@ export interface CardFit {
  * Measures the rendered card: first each title until one takes a single line, then each layout
  * until one leaves enough free height. `scale` is the number of points in a design unit.
  */
-export function useCardFit(content: CardContent, hasPhotos: boolean, scale: number): CardFit {
+export function useCardFit(content: CardContent, photoCount: number, scale: number): CardFit {
   const [titleIndex, setTitleIndex] = useState(0);
   const [isTitleFitted, setIsTitleFitted] = useState(false);
   const [layoutIndex, setLayoutIndex] = useState(0);
   const [freeArea, setFreeArea] = useState<Size | null>(null);
 
   const [title, nextTitle] = listTitleLayouts(content).slice(titleIndex);
-  const [layout, nextLayout] = listCardLayouts(content.report.note, hasPhotos).slice(layoutIndex);
+  const [layout, nextLayout] = listCardLayouts(content.report.note, photoCount).slice(layoutIndex);
   if (!title || !layout)
     throw new Error(`No card layout at titleIndex=${titleIndex}, layoutIndex=${layoutIndex}`);
 

@@ -26,6 +26,7 @@ function buildSharedRules({ colors }: Theme): string {
     body {
       font: 600 11pt/1.35 Nunito, ui-rounded, system-ui, sans-serif; font-variant-ligatures: none;
       color: ${colors.text}; overflow-wrap: break-word; -webkit-text-size-adjust: none;
+      padding: 0 1pt;
     }
     h1, h2, b, dd, th, .overline { font-weight: 800; }
     .overline {
@@ -105,7 +106,8 @@ function buildVisitRules({ colors }: Theme, maxHeightPt: number): string {
       display: flex; justify-content: center; gap: ${PHOTO_GAP_PT}pt;
     }
     .photos img { flex: none; height: 100%; border-radius: 10pt; }
-    h3.overline { margin: 8pt 0 3pt; }
+    h3 { margin: 13pt 0 4pt; }
+    .dense h3 { margin-top: 8pt; }
     .chips { display: flex; flex-wrap: wrap; gap: 0.35em; }
     .chip {
       padding: 0.22em 0.8em 0.22em 0.6em; border: 1pt solid; border-radius: 1.1em;

@@ -93,12 +93,13 @@ function buildMedication(
   visit: Visit,
   locale: FormatLocale
 ): ReportMedication {
+  const t = getTranslator(locale.language);
   const { outcome, petName, medicationName, dose } = record;
   const doseLabel = dose ? `${medicationName}, ${dose}` : medicationName;
   const statusLabel =
     outcome === 'given'
-      ? formatDoseTime(record, visit, locale)
-      : getTranslator(locale.language)('report.notGiven');
+      ? (formatDoseTime(record, visit, locale) ?? t('report.given'))
+      : t('report.notGiven');
   return {
     outcome,
     label: joinLabels([petName, doseLabel, statusLabel]),

@@ -13,6 +13,7 @@ export const report = {
   },
   attention: 'Needs your attention: please read the note',
   attentionWithoutNote: 'Needs your attention: please get in touch',
+  given: 'Given',
   notGiven: 'Not given',
   manualTimes: 'Times entered by the sitter',
   manualEndTime: 'End time entered by the sitter',

@@ -14,6 +14,7 @@ export const report: StringTable['report'] = {
   },
   attention: 'Requiere tu atención: lee la nota, por favor',
   attentionWithoutNote: 'Requiere tu atención: contáctame, por favor',
+  given: 'Administrado',
   notGiven: 'Sin administrar',
   manualTimes: 'Horario indicado por tu cuidador',
   manualEndTime: 'Hora de fin indicada por tu cuidador',

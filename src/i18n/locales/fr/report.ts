@@ -14,6 +14,7 @@ export const report: StringTable['report'] = {
   },
   attention: 'À surveiller : merci de lire la note',
   attentionWithoutNote: 'À surveiller : merci de me contacter',
+  given: 'Donné',
   notGiven: 'Non donné',
   manualTimes: 'Horaires saisis par votre pet-sitter',
   manualEndTime: 'Heure de fin saisie par votre pet-sitter',
