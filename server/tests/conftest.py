@@ -20,6 +20,8 @@ from visitail.models import Base
 from visitail.settings import Settings
 from visitail.worker import create_worker
 
+pytest_plugins = ["tests.support.process_fixtures"]
+
 # Redis databases 0 and 1 belong to the development and end-to-end servers.
 TEST_RUN_INDEXES = range(2, 16)
 

@@ -2,22 +2,9 @@ import kombu.exceptions
 import pytest
 
 from tests.support.requests import get_error
-from tests.support.tcp_proxy import TcpProxy
 
 OUTAGE_ERROR = (503, "service_unavailable")
 PROFILE = {"businessName": "Renamed", "defaultLang": "en", "accentColor": "blue"}
-
-
-@pytest.fixture
-def postgresql_proxy(database_url):
-    with TcpProxy(database_url, default_port=5432) as proxy:
-        yield proxy
-
-
-@pytest.fixture
-def redis_proxy(redis_url):
-    with TcpProxy(redis_url, default_port=6379) as proxy:
-        yield proxy
 
 
 @pytest.fixture(params=["postgresql_proxy", "redis_proxy"])

@@ -1,28 +1,15 @@
 """Runs `visitail.main` under uvicorn and Celery, configured only by environment variables."""
 
-import os
 import re
-import subprocess
-import sys
-import time
-from contextlib import ExitStack
 
 import httpx
 import pytest
 
 from dev.smtp_sink import create_smtp_sink
 from tests.support.sign_in import EMAIL
-from tests.support.tcp_proxy import LOOPBACK_ADDRESS, TcpProxy, find_free_port
+from tests.support.tcp_proxy import LOOPBACK_ADDRESS, find_free_port
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 from visitail.clock import SystemClock
-
-WAIT_TIMEOUT_SECONDS = 90
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"condition not met within {WAIT_TIMEOUT_SECONDS} s"
-        time.sleep(0.05)
 
 
 @pytest.fixture
@@ -33,55 +20,6 @@ def clock():
 @pytest.fixture
 def settings_overrides():
     return {"smtp_port": find_free_port()}
-
-
-@pytest.fixture
-def exit_stack():
-    with ExitStack() as stack:
-        yield stack
-
-
-@pytest.fixture
-def redis_proxy(redis_url, exit_stack):
-    return exit_stack.enter_context(TcpProxy(redis_url, default_port=6379))
-
-
-@pytest.fixture
-def log_path(tmp_path):
-    return tmp_path / "process.log"
-
-
-@pytest.fixture
-def start_process(context, redis_proxy, log_path, exit_stack):
-    settings = context.settings
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": redis_proxy.url,
-        "PUBLIC_BASE_URL": settings.public_base_url,
-        "TOKEN_SIGNING_KEY": settings.token_signing_key.get_secret_value(),
-        "HASH_KEY": settings.hash_key.get_secret_value(),
-        "MAIL_SENDER": str(settings.mail_sender),
-        "SMTP_HOST": settings.smtp_host,
-        "SMTP_PORT": str(settings.smtp_port),
-        "SMTP_SECURITY": "none",
-        "STORAGE_DIRECTORY": str(settings.storage_directory),
-    }
-
-    def start_process(command, ready_message):
-        process = subprocess.Popen(
-            [sys.executable, "-m", *command.split()],
-            # Outside the server directory, the dev package cannot be imported.
-            cwd=log_path.parent,
-            env=os.environ | environment,
-            stdout=exit_stack.enter_context(log_path.open("w")),
-            stderr=subprocess.STDOUT,
-        )
-        exit_stack.enter_context(process)
-        exit_stack.callback(process.kill)
-        wait_until(lambda: ready_message in log_path.read_text() or process.poll() is not None)
-        assert process.poll() is None, log_path.read_text()
-
-    return start_process
 
 
 @pytest.fixture

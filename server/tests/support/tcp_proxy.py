@@ -14,15 +14,15 @@ def find_free_port():
 class TcpProxy:
     """Forwards to the server of `target_url`, so that a test can take it down for itself alone."""
 
-    def __init__(self, target_url, default_port):
+    def __init__(self, target_url, target_address):
         parts = urlsplit(target_url)
-        self._target_address = (parts.hostname, parts.port or default_port)
+        self._target_address = target_address
         self._listener = socket.create_server((LOOPBACK_ADDRESS, 0))
         self._connections = []
         self._is_available = True
         credentials, separator, _ = parts.netloc.rpartition("@")
         address = f"{LOOPBACK_ADDRESS}:{self._listener.getsockname()[1]}"
-        self.url = parts._replace(netloc=credentials + separator + address).geturl()
+        self.url = parts._replace(netloc=credentials + separator + address, query="").geturl()
 
     def __enter__(self):
         threading.Thread(target=self._accept_connections, daemon=True).start()
@@ -51,11 +51,19 @@ class TcpProxy:
                     _close_socket(client)
 
     def _connect_to_target(self, client):
-        target = socket.create_connection(self._target_address)
+        target = _open_connection(self._target_address)
         self._connections += [client, target]
         for source, destination in [(client, target), (target, client)]:
-            source.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
             threading.Thread(target=_copy_bytes, args=(source, destination), daemon=True).start()
+
+
+def _open_connection(address):
+    """`address` is a (host, port) pair or the path of a Unix socket."""
+    if isinstance(address, tuple):
+        return socket.create_connection(address)
+    connection = socket.socket(socket.AF_UNIX)
+    connection.connect(address)
+    return connection
 
 
 def _copy_bytes(source, destination):
