@@ -1,10 +1,9 @@
+import type { PetSeed, VisitSeed } from '@dev/data/seedTypes';
 import { readFile, writeFile } from 'node:fs/promises';
 
 import { getDemoPhotoPath, type Phone } from './support/Phone';
 import { addExifSegment } from './support/exifPhoto';
 import { expect, test } from './support/fixtures';
-
-import type { PetSeed, VisitSeed } from '@dev/data/seedTypes';
 
 async function signInWithStay(phone: Phone, visits: VisitSeed[] = [], pet: PetSeed = {}) {
   await phone.signIn({ clients: [{ pets: [pet], stays: [{ dayOffsets: [-2, 2], visits }] }] });

@@ -5,7 +5,7 @@ import type { ClientSeed, VisitSeed } from '../data/seedTypes';
 import { findVisitDetails } from '@/database/queries/detailQueries';
 import type { VisitDetails } from '@/domain/types';
 
-interface VisitOptions {
+export interface VisitOptions {
   client?: ClientSeed;
   earlierVisits?: VisitSeed[];
   visit?: VisitSeed;

@@ -1,10 +1,9 @@
+import type { ClientSeed, VisitSeed } from '@dev/data/seedTypes';
 import type { TFunction } from 'i18next';
 
 import { getDemoPhotoPath, type Phone } from '../support/Phone';
 import { expect, test } from '../support/screenshotFixtures';
 import { pickDate } from '../support/stayActions';
-
-import type { ClientSeed, VisitSeed } from '@dev/data/seedTypes';
 
 const CATS: ClientSeed = {
   lang: 'es',
@@ -73,7 +72,7 @@ async function scrollToCenter(phone: Phone, text: string) {
 test('a new visit', async ({ phone, t, usesLongestContent, saveScreenshot }) => {
   await signInWithVisits(phone, usesLongestContent ? LONGEST_CLIENT : CATS, []);
   await phone.setOutcomes({ location: 'no_fix' });
-  await phone.pressButton(new RegExp(t('today.startVisitFor', { pets: '' })));
+  await phone.pressButton(new RegExp(t('stays.startVisit')));
   await expect(phone.getButton(t('visit.finish'))).toBeEnabled();
   await saveScreenshot('visit-finding-location');
 
@@ -146,7 +145,7 @@ test('a forgotten Finish', async ({ phone, t, usesLongestContent, saveScreenshot
 
 test('a past visit', async ({ phone, t, usesLongestContent, saveScreenshot }) => {
   await signInWithVisits(phone, usesLongestContent ? LONGEST_CLIENT : CATS, []);
-  await phone.pressButton(new RegExp(t('today.openStay', { pets: '' })));
+  await phone.pressButton(new RegExp(t('today.openStay', { pets: '' }).replace(/\s/g, ' ')));
   await phone.pressButton(t('common.moreActions'));
   await phone.pressButton(t('stays.addPastVisit'));
   await expect(phone.getButton(t('visit.times.add'))).toBeVisible();

@@ -4,8 +4,8 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { useAccountMutation } from '@/hooks/useAccountMutation';
 import { useContactOwner } from '@/hooks/client/useContactOwner';
+import { useAccountMutation } from '@/hooks/useAccountMutation';
 import { setNeedsAttention, type VisitLog } from '@/services/visit/visitLogService';
 
 export function AttentionCard({ visit, client }: Pick<VisitLog, 'visit' | 'client'>) {
@@ -30,7 +30,7 @@ export function AttentionCard({ visit, client }: Pick<VisitLog, 'visit' | 'clien
             variant="soft"
             size="compact"
             icon="call"
-            label={t('visit.attention.call', { ownerName: client.ownerName })}
+            label={t('visit.attention.call')}
             onPress={() => contactOwner('call')}
           />
         </>

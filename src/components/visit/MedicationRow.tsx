@@ -5,7 +5,7 @@ import { MedicationAnswerButtons } from './MedicationAnswerButtons';
 
 import { FormField } from '@/components/common/FormField';
 import { PetAvatar } from '@/components/common/PetAvatar';
-import { RowLabel } from '@/components/common/RowLabel';
+import { Text } from '@/components/common/Text';
 import { MAX_MEDICATION_RECORDS_PER_VISIT } from '@/config/limits';
 import { SPACING } from '@/config/theme';
 import { toLocalDate, toWallClockTime } from '@/domain/time';
@@ -32,7 +32,8 @@ export function MedicationRow({ visitId, entry }: MedicationRowProps) {
     onSuccess: () => haptics.playLightImpact(),
   });
   const { medicationId, pet, petName, medicationName, dose, lastGivenTime } = entry;
-  const label = `${petName} · ${[medicationName, dose].filter(Boolean).join(', ')}`;
+  const nameWithDose = [medicationName, dose].filter(Boolean).join(' · ');
+  const label = `${petName}, ${nameWithDose}`;
 
   function describeLastDose(): string {
     if (!lastGivenTime) return t('visit.medication.neverGiven');
@@ -50,8 +51,16 @@ export function MedicationRow({ visitId, entry }: MedicationRowProps) {
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
-        <PetAvatar pet={pet} size={40} />
-        <RowLabel label={label} description={describeLastDose()} />
+        <PetAvatar pet={pet} size={44} />
+        <View style={styles.texts}>
+          <Text variant="caption" weight="bold" tone="accent">
+            {petName}
+          </Text>
+          <Text weight="bold">{nameWithDose}</Text>
+          <Text variant="caption" tone="secondary">
+            {describeLastDose()}
+          </Text>
+        </View>
       </View>
       <FormField label={label} isLabelHidden error={getErrorMessage()}>
         <MedicationAnswerButtons
@@ -67,4 +76,5 @@ export function MedicationRow({ visitId, entry }: MedicationRowProps) {
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingBottom: SPACING.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
 });

@@ -19,6 +19,7 @@ export function PetNotes({ pets }: { pets: Pet[] }) {
   if (petsWithNotes.length === 0) return null;
 
   const visiblePets = isExpanded ? petsWithNotes : petsWithNotes.slice(0, COLLAPSED_PET_COUNT);
+  const hiddenCount = petsWithNotes.length - visiblePets.length;
   const spokenNotes = visiblePets.map(({ name, notes }) => `${name}, ${notes}`);
 
   return (
@@ -44,6 +45,11 @@ export function PetNotes({ pets }: { pets: Pet[] }) {
           </Text>
         ))}
       </View>
+      {hiddenCount > 0 && (
+        <Text variant="detail" tone="info" weight="extraBold">
+          +{hiddenCount}
+        </Text>
+      )}
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="info" />
     </Touchable>
   );

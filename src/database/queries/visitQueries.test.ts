@@ -1,3 +1,5 @@
+import { insertVisit } from '@dev/data/rowFactories';
+import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 import { sql } from 'drizzle-orm';
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
@@ -11,8 +13,6 @@ import {
 
 import type { Visit } from '@/domain/types';
 import type { Database } from '@/platform/databaseDriver';
-import { insertVisit } from '@dev/data/rowFactories';
-import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,10 +1,11 @@
+import { createMemoryImage } from '@dev/fakes/memoryImages';
+import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+
 import { deleteUnusedFiles } from './orphanFileService';
 import { importPhoto } from './photoImportService';
 import { listPhotoPaths } from './photoService';
 
 import { deleteVisit } from '@/services/visit/visitLogService';
-import { createMemoryImage } from '@dev/fakes/memoryImages';
-import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 
 const IMPORT_STEPS = [
   'encoding the photo',

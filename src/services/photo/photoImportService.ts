@@ -3,9 +3,9 @@ import { encodePickedImage } from './photoPickerService';
 import { listPhotoPaths } from './photoService';
 
 import { MAX_PHOTO_SIDE_PX, MAX_PHOTOS_PER_VISIT } from '@/config/limits';
-import { findStay } from '@/database/queries/stayQueries';
 import { deleteOrphanFileRows, insertOrphanFiles } from '@/database/queries/orphanFileQueries';
 import { insertPhoto, listPhotos } from '@/database/queries/photoQueries';
+import { findStay } from '@/database/queries/stayQueries';
 import { findVisit } from '@/database/queries/visitQueries';
 import type { Photo } from '@/domain/types';
 import type { Database } from '@/platform/databaseDriver';

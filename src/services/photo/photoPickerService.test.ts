@@ -1,6 +1,6 @@
-import { findPendingPhotos, openPhotoPicker } from './photoPickerService';
-
 import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+
+import { findPendingPhotos, openPhotoPicker } from './photoPickerService';
 
 it('limits the selection to the free photo slots', async () => {
   const { scope, visitId, photoPicker } = await createPhoneWithVisit({

@@ -1,7 +1,7 @@
+import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+
 import { deleteUnusedFiles } from './orphanFileService';
 import { deletePhoto, listPhotoPaths, setCoverPhoto } from './photoService';
-
-import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 
 it('moves the cover first and keeps the order of the others', async () => {
   const { scope, readDetails } = await createPhoneWithVisit({

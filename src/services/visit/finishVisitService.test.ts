@@ -1,10 +1,11 @@
+import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+import { TEST_START_TIME } from '@dev/testing/createTestPhone';
+
 import { finishVisit } from './finishVisitService';
 import { answerMedication } from './medicationService';
 import { saveNote } from './noteService';
 
 import { HOUR_MS } from '@/domain/time';
-import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
-import { TEST_START_TIME } from '@dev/testing/createTestPhone';
 
 const client = { pets: [{ medications: [{}, { name: 'Eye drops' }] }] };
 

@@ -1,8 +1,8 @@
-import { finishVisit } from './finishVisitService';
-import { captureVisitLocation, geocodePendingVisits } from './locationService';
-
 import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 import { TEST_START_TIME } from '@dev/testing/createTestPhone';
+
+import { finishVisit } from './finishVisitService';
+import { captureVisitLocation, geocodePendingVisits } from './locationService';
 
 const NO_LOCATION = {
   lat: null,

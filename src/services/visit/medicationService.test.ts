@@ -1,4 +1,6 @@
-import fc from 'fast-check';
+import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+import { TEST_START_TIME } from '@dev/testing/createTestPhone';
+import * as fc from 'fast-check';
 
 import {
   answerMedication,
@@ -7,8 +9,6 @@ import {
 } from './medicationService';
 
 import { medications } from '@/database/schema/clients';
-import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
-import { TEST_START_TIME } from '@dev/testing/createTestPhone';
 
 const client = { pets: [{ medications: [{}] }] };
 

@@ -1,12 +1,13 @@
+import { seedClient } from '@dev/data/seedClient';
+import type { StaySeed } from '@dev/data/seedTypes';
+import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
+import { TEST_START_TIME } from '@dev/testing/createTestPhone';
+
 import { startVisit } from './startVisitService';
 
 import { MAX_VISITS_PER_STAY } from '@/config/limits';
 import { findStay } from '@/database/queries/stayQueries';
 import { findVisitInProgress } from '@/database/queries/visitQueries';
-import { seedClient } from '@dev/data/seedClient';
-import type { StaySeed } from '@dev/data/seedTypes';
-import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
-import { TEST_START_TIME } from '@dev/testing/createTestPhone';
 
 async function createPhoneWithStay(staySeed: StaySeed = {}) {
   const phone = await createSignedInPhone();

@@ -1,6 +1,6 @@
-import { selectTasks, toggleTask } from './taskService';
-
 import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+
+import { selectTasks, toggleTask } from './taskService';
 
 it.each([
   ['water', ['fed', 'water']],

@@ -1,8 +1,8 @@
-import { deleteVisit, readVisitLog } from './visitLogService';
-
 import { seedClient } from '@dev/data/seedClient';
 import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
+
+import { deleteVisit, readVisitLog } from './visitLogService';
 
 it('repeats the tasks of the previous stay on a first visit', async () => {
   const { scope } = await createSignedInPhone();

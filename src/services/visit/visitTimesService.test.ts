@@ -1,9 +1,10 @@
+import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+
 import { saveVisitTimes } from './visitTimesService';
 
 import { MAX_VISITS_PER_STAY } from '@/config/limits';
 import { listVisitDetails } from '@/database/queries/detailQueries';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 
 // It is 9:41 on January 12. The stay is from January 10 to 14, and its visit started at 9:11.
 

@@ -72,7 +72,7 @@ export const visit = {
     label: 'Needs your attention',
     description: 'Leads the owner’s card.',
     advice: 'Explain in the note. If it’s urgent, call.',
-    call: 'Call {{ownerName}}',
+    call: 'Call the owner',
   },
   menu: {
     title: 'This visit',

@@ -75,7 +75,7 @@ export const visit: StringTable['visit'] = {
     label: 'Requiere tu atención',
     description: 'Encabeza el informe.',
     advice: 'Explícalo en la nota. Si es urgente, llama.',
-    call: 'Llamar a {{ownerName}}',
+    call: 'Llamar al cliente',
   },
   menu: {
     title: 'Esta visita',

@@ -2,11 +2,11 @@ import type { StringTable } from '../en';
 
 export const visit: StringTable['visit'] = {
   startRefusals: {
-    stay_ended: 'Ce séjour est terminé. Prolongez-le pour commencer une autre visite.',
+    stay_ended: 'Ce séjour est terminé. Prolongez-le pour démarrer une autre visite.',
     visit_limit_reached:
       'Un séjour compte au plus {{maxVisits}} visites. Créez un nouveau séjour pour continuer.',
     stay_too_long:
-      'En commençant aujourd’hui, ce séjour dépasserait {{maxDays}} jours. Vérifiez ses dates et celle du téléphone.',
+      'En démarrant aujourd’hui, ce séjour dépasserait {{maxDays}} jours. Vérifiez ses dates et celle du téléphone.',
     stay_not_found: 'Ce séjour n’existe plus.',
   },
   findingLocation: 'Localisation en cours…',
@@ -75,7 +75,7 @@ export const visit: StringTable['visit'] = {
     label: 'À surveiller',
     description: 'En tête du compte rendu.',
     advice: 'Expliquez dans la note. En cas d’urgence, appelez.',
-    call: 'Appeler {{ownerName}}',
+    call: 'Appeler le client',
   },
   menu: {
     title: 'Cette visite',

@@ -1,0 +1,46 @@
+import { act, renderHook, screen } from '@testing-library/react-native';
+
+import { useImagePicker } from './useImagePicker';
+
+import type { TemporaryImage } from '@/platform/imageProcessor';
+import { DependenciesContext } from '@/providers/DependenciesContext';
+import { SessionProviders } from '@/providers/SessionProviders';
+import type { MemoryPhotoPicker } from '@dev/fakes/memoryImages';
+import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
+
+async function pickImage(selection: MemoryPhotoPicker['selection']) {
+  const phone = await createSignedInPhone();
+  phone.photoPicker.selection = selection;
+  const { result } = renderHook(
+    () => useImagePicker({ maxSidePx: 512, format: 'png', quality: 1 }),
+    {
+      wrapper: ({ children }) => (
+        <DependenciesContext value={phone.dependencies}>
+          <SessionProviders scope={phone.scope}>{children}</SessionProviders>
+        </DependenciesContext>
+      ),
+    }
+  );
+
+  let image: TemporaryImage | null | undefined;
+  await act(async () => {
+    image = await result.current('library');
+  });
+  return image;
+}
+
+it('resolves to the resized image', async () => {
+  expect(await pickImage([{ width: 2048, height: 1024 }])).toMatchObject({
+    width: 512,
+    height: 256,
+  });
+});
+
+it('resolves to null after a cancellation', async () => {
+  expect(await pickImage([])).toBeNull();
+});
+
+it('explains an unreadable file', async () => {
+  expect(await pickImage(['unreadable'])).toBeNull();
+  expect(screen.getByText(/Couldn’t read 1 photo/)).toBeOnTheScreen();
+});
