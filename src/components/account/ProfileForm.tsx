@@ -21,13 +21,10 @@ import { MAX_BUSINESS_NAME_LENGTH } from '@/config/limits';
 import { BORDER_WIDTH, RADII, SPACING } from '@/config/theme';
 import type { BusinessProfileValues } from '@/domain/businessProfile';
 import { normalizeLine } from '@/domain/text';
-import { LANGUAGES } from '@/domain/types';
 import { useSitter } from '@/hooks/useSitter';
-import { LANGUAGE_NAMES } from '@/i18n/i18n';
+import { LANGUAGE_OPTIONS } from '@/i18n/languageOptions';
 import { useDependencies } from '@/providers/DependenciesContext';
 import { ThemeProvider, useTheme } from '@/providers/ThemeProvider';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 interface ProfileFormProps {
   control: Control<BusinessProfileValues>;

@@ -1,8 +1,9 @@
+import { seedClient } from '@dev/data/seedClient';
 import { createErrorResponse } from '@dev/fakes/api/fakeServer';
 import { createSignedInPhone, type SignedInPhone } from '@dev/testing/createSignedInPhone';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { PaywallReason } from '@/navigation/routes';
 import { purchaseProduct } from '@/services/billing/purchaseService';
@@ -97,6 +98,20 @@ it('offers a yearly subscriber only the lifetime plan', async () => {
   await openPaywall();
 
   expect(await screen.findByRole('radio')).toHaveAccessibleName(/^Lifetime/);
+});
+
+it('returns to the filled client form that reached the limit', async () => {
+  await seedClient(phone.scope, {});
+  await launchApp(phone, { name: 'ClientForm', params: {} });
+  fireEvent.changeText(await screen.findByLabelText('Owner name'), 'Luis García');
+  fireEvent.changeText(screen.getByLabelText('Phone'), '514 555 0134');
+  fireEvent.changeText(screen.getByLabelText('Pet name'), 'Bruno');
+  await pressButton('Save client');
+
+  await pressButton('Continue with Yearly');
+  await pressButton('Add your next client');
+
+  expect(await screen.findByLabelText('Owner name')).toHaveDisplayValue('Luis García');
 });
 
 describe('while verification is delayed', () => {

@@ -5,11 +5,15 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { getTheme } from '@/config/theme';
 import { HOUR_MS } from '@/domain/time';
+import { usePendingRevocationCount } from '@/hooks/journal/usePendingRevocationCount';
 import { purchaseProduct } from '@/services/billing/purchaseService';
+
+jest.mock('@/hooks/journal/usePendingRevocationCount');
 
 let phone: SignedInPhone;
 
 beforeEach(async () => {
+  jest.mocked(usePendingRevocationCount).mockReturnValue(0);
   phone = await createSignedInPhone({ plan: 'free' });
 });
 
@@ -81,6 +85,29 @@ describe('with the yearly plan', () => {
     await pressButton('Manage subscription');
 
     expect(phone.device.listEvents('subscription_settings_opened')).toHaveLength(1);
+  });
+});
+
+describe('sign-out', () => {
+  it('returns to sign-in after a confirmation', async () => {
+    await openSettings();
+    await pressButton('Sign out');
+    await screen.findByText(/Your clients and visits stay on this phone/);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  });
+
+  it('warns about revocations that have not reached the server', async () => {
+    jest.mocked(usePendingRevocationCount).mockReturnValue(2);
+    await openSettings();
+
+    await pressButton('Sign out');
+
+    expect(
+      await screen.findByText(/2 journal links that you revoked still work/)
+    ).toBeOnTheScreen();
   });
 });
 

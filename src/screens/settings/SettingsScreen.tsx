@@ -11,11 +11,10 @@ import { RevokeAllJournalsRow } from '@/components/journal/RevokeAllJournalsRow'
 import { AccentBand } from '@/components/settings/AccentBand';
 import { PreferenceRow } from '@/components/settings/PreferenceRow';
 import { ProfileSummary } from '@/components/settings/ProfileSummary';
-import { LANGUAGES } from '@/domain/types';
 import { useConfirmSignOut } from '@/hooks/settings/useConfirmSignOut';
 import { useLegalPages } from '@/hooks/settings/useLegalPages';
 import { useAccountMutation } from '@/hooks/useAccountMutation';
-import { LANGUAGE_NAMES } from '@/i18n/i18n';
+import { LANGUAGE_OPTIONS } from '@/i18n/languageOptions';
 import { updatePreferences } from '@/services/preferenceService';
 import { usePreferenceStore } from '@/store/preferenceStore';
 
@@ -37,7 +36,7 @@ export function SettingsScreen() {
           icon="language"
           tone="info"
           label={t('settings.language')}
-          overrides={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          overrides={LANGUAGE_OPTIONS}
           value={preferences.language}
           onChange={(language) => savePreferences({ language })}
         />
