@@ -1,5 +1,4 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastOptions } from '@/components/common/Toast';
 
@@ -24,7 +23,6 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), getDurationMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -24,6 +31,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: LabeledAction;
+  /** Screen readers speak `message` when it appears. Defaults to true for `danger`. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Shown below `message`. */
   children?: ReactNode;
@@ -35,11 +44,16 @@ export function Banner({
   tone = 'info',
   icon = TONE_ICONS[tone],
   action,
+  isAnnounced = tone === 'danger',
   style,
   children,
 }: BannerProps) {
   const { tones } = useTheme();
   const { isPending, handlePress } = useGuardedPress(action?.onPress);
+
+  useEffect(() => {
+    if (isAnnounced) AccessibilityInfo.announceForAccessibility(message);
+  }, [isAnnounced, message]);
 
   return (
     <View
@@ -103,6 +117,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
     marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -31,6 +31,10 @@ export function FormField({
   style,
   children,
 }: FormFieldProps) {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
@@ -40,13 +44,7 @@ export function FormField({
           {error ? (
             <>
               <Icon name="alert-circle" size={17} tone="danger" />
-              <Text
-                role="alert"
-                aria-live="polite"
-                variant="caption"
-                tone="danger"
-                style={styles.message}
-              >
+              <Text role="alert" variant="caption" tone="danger" style={styles.message}>
                 {error}
               </Text>
             </>

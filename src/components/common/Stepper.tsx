@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { RowLabel } from './RowLabel';
@@ -18,6 +18,12 @@ interface StepperProps {
 
 export function Stepper({ label, description, value, min, max, onChange }: StepperProps) {
   const { t } = useTranslation();
+
+  function handleChange(nextValue: number) {
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    onChange(nextValue);
+  }
+
   return (
     <View role="group" aria-label={label} style={styles.row}>
       <RowLabel label={label} description={description} />
@@ -26,9 +32,9 @@ export function Stepper({ label, description, value, min, max, onChange }: Stepp
         variant="soft"
         aria-label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => handleChange(value - 1)}
       />
-      <Text aria-live="polite" variant="heading" align="center" style={styles.value}>
+      <Text variant="heading" align="center" style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -36,7 +42,7 @@ export function Stepper({ label, description, value, min, max, onChange }: Stepp
         variant="soft"
         aria-label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => handleChange(value + 1)}
       />
     </View>
   );

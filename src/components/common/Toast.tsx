@@ -9,7 +9,7 @@ import { BORDER_WIDTH, PAGE_MARGIN, SPACING, type Tone } from '@/config/theme';
 import { useTheme } from '@/providers/ThemeProvider';
 
 /** Clears the header's buttons. At the top, no footer, tab bar or keyboard can overlap the toast. */
-const TOP_OFFSET = 56;
+const TOP_OFFSET = 64;
 
 export interface ToastOptions {
   message: string;
@@ -40,6 +40,7 @@ export function Toast({ message, tone = 'success', action, onClose }: ToastProps
       ]}
     >
       <Banner
+        isAnnounced
         message={message}
         tone={tone}
         action={action && { label: action.label, onPress: handleActionPress }}
