@@ -62,7 +62,7 @@ export function ConfirmDialog({
           styles.dialog,
           {
             backgroundColor: colors.surface,
-            borderColor: colors.border,
+            borderColor: colors.controlBorder,
             boxShadow: shadows.overlay,
           },
           { marginTop: insets.top, marginBottom: insets.bottom },

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Button, type ButtonVariant } from './Button';
 import type { IconName } from './Icon';
@@ -29,10 +35,13 @@ export function EmptyState({
   style,
   children,
 }: EmptyStateProps) {
+  const { height: windowHeight } = useWindowDimensions();
   const isLarge = size === 'large';
+  // A smaller illustration keeps the action visible on a short screen.
+  const illustrationWidth = Math.min(isLarge ? 256 : 168, windowHeight / 3);
   return (
     <View style={[styles.container, style]}>
-      <Illustration name={illustration} width={isLarge ? 248 : 168} />
+      <Illustration name={illustration} width={illustrationWidth} />
       <Text
         role="heading"
         variant={isLarge ? 'heading' : 'header'}
@@ -61,5 +70,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   text: { width: '100%', maxWidth: 320 },
-  action: { marginTop: SPACING.md, paddingHorizontal: SPACING.xl },
+  action: { marginTop: SPACING.md, paddingHorizontal: 20 },
 });

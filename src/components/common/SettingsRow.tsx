@@ -4,7 +4,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowLabel } from './RowLabel';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useGuardedPress, type PressHandler } from './useGuardedPress';
 
@@ -43,13 +42,9 @@ export function SettingsRow({
       <RowLabel
         label={label}
         description={description}
+        value={value}
         tone={tone === 'danger' ? 'danger' : 'primary'}
       />
-      {value ? (
-        <Text variant="detail" tone="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {accessory}
     </>
   );
@@ -73,5 +68,4 @@ export function SettingsRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  value: { maxWidth: '36%' },
 });

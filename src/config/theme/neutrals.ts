@@ -35,7 +35,7 @@ export const FIXED_COLORS = {
   frame: '#1B1219',
   photoViewer: '#000000',
   /** Dims the page behind a sheet, or a photo behind a label. */
-  scrim: '#140C12A3',
+  scrim: '#08040799',
   onScrim: '#FFFFFF',
   /** Transparent logos are usually designed for white paper. */
   logoBackground: '#FFFFFF',

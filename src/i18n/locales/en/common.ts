@@ -3,7 +3,6 @@ export const common = {
   cancel: 'Cancel',
   delete: 'Delete',
   remove: 'Remove',
-  add: 'Add',
   edit: 'Edit',
   done: 'Done',
   continue: 'Continue',

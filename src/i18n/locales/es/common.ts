@@ -5,7 +5,6 @@ export const common: StringTable['common'] = {
   cancel: 'Cancelar',
   delete: 'Eliminar',
   remove: 'Quitar',
-  add: 'Añadir',
   edit: 'Editar',
   done: 'Listo',
   continue: 'Continuar',

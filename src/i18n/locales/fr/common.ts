@@ -5,7 +5,6 @@ export const common: StringTable['common'] = {
   cancel: 'Annuler',
   delete: 'Supprimer',
   remove: 'Retirer',
-  add: 'Ajouter',
   edit: 'Modifier',
   done: 'Terminé',
   continue: 'Continuer',
