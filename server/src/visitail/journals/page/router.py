@@ -83,7 +83,10 @@ def get_journal_photo(
 
 
 @router.get("/logo")
-def get_journal_logo(context: Context, request: Request, shared: CurrentJournal) -> Response:
+def get_journal_logo(
+    context: Context, session: DatabaseSession, request: Request, shared: CurrentJournal
+) -> Response:
+    session.close()
     return build_conditional_response(
         request,
         compute_digest(shared.sitter.logo_version),

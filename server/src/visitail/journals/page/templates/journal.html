@@ -26,7 +26,8 @@
         </div>
         {% endif %}
         {% include "visit.html" %}
-      {% else %}
+      {% endfor %}
+      {% if not journal.visit_count %}
         <section class="card notice" id="no-visits">
           {% include "waiting_pets.svg" %}
           {% if phase == "live" %}
@@ -37,7 +38,7 @@
           <p>{{ _("If you have a question, please contact your pet sitter.") }}</p>
           {% endif %}
         </section>
-      {% endfor %}
+      {% endif %}
     </div>
     <div class="pagination" id="pagination" data-cursor="{{ visit_page.earlier_cursor or '' }}">
       {% if visit_page.earlier_cursor %}
