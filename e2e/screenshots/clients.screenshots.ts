@@ -50,6 +50,14 @@ test('a first client', async ({ phone, page, t, saveScreenshot }) => {
 
   await phone.pressButton(new RegExp(`^${t('clients.form.country')}`));
   await saveScreenshot('clients-form-countries');
+  await page.getByRole('radio', { name: /^Afghanistan/ }).click();
+
+  await page.getByRole('textbox', { name: t('clients.form.ownerName') }).fill('Marie Roy');
+  await page.getByRole('textbox', { name: t('clients.form.phone') }).fill('+1 514 555 0134');
+  await page.getByRole('textbox', { name: t('clients.form.petName') }).fill('Miso');
+  await phone.pressButton(t('clients.form.save'));
+  await expect(phone.getButton(t('stays.form.save'))).toBeVisible();
+  await saveScreenshot('stay-form-first');
 });
 
 test('a client without stays', async ({ phone, t, saveScreenshot }) => {

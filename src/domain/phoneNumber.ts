@@ -49,3 +49,8 @@ export function toPhoneInput(phone: string, fallbackCountry: CountryCode): Phone
 export function formatPhoneNumber(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
+
+/** `phone` is in E.164; wa.me takes it without the plus sign. */
+export function getWhatsAppUrl(phone: string): string {
+  return `https://wa.me/${phone.slice(1)}`;
+}

@@ -46,3 +46,8 @@ export function filterBySearch<Item extends { searchKey: string }>(
   const words = toSearchKey(searchText).split(' ');
   return items.filter(({ searchKey }) => words.every((word) => searchKey.includes(word)));
 }
+
+/** Keeps a short phrase, such as "day 3 of 8", on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     padding: SPACING.md,
   },
-  avatars: { width: 68, alignItems: 'center' },
+  avatars: { width: 68, height: 62, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
   names: { flexGrow: 1, maxWidth: '100%' },
 });

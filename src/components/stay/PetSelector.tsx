@@ -50,6 +50,12 @@ export function PetSelector({ pets, value, error, onChange }: PetSelectorProps) 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { maxWidth: '100%', gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: 6 },
-  name: { flexShrink: 1 },
+  tile: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 6,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import { WeekdaySelector } from './WeekdaySelector';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { DateField } from '@/components/common/DateField';
 import { Screen } from '@/components/common/Screen';
 import { Stepper } from '@/components/common/Stepper';
@@ -15,6 +16,7 @@ import { MAX_STAY_DAYS, MAX_VISITS_PER_DAY } from '@/config/limits';
 import type { StayFormValues } from '@/domain/stayForm';
 import { countScheduledVisits, countStayDays } from '@/domain/staySchedule';
 import { getLaterDate } from '@/domain/time';
+import type { LocalDate } from '@/domain/types';
 import { useStayForm } from '@/hooks/stay/useStayForm';
 import type { StayFormRecords } from '@/services/stay/stayFormService';
 
@@ -42,6 +44,14 @@ export function StayForm({ records, header }: StayFormProps) {
     void form.trigger();
   }
 
+  function handleStartDateChange(startDate: LocalDate) {
+    // With visits, a start after the end is always refused, so the end date is left as it is.
+    const endDate = records.firstVisitDate
+      ? values.endDate
+      : getLaterDate(startDate, values.endDate);
+    handleChange({ startDate, endDate });
+  }
+
   function handleInvalid({ startDate, endDate }: FieldErrors<StayFormValues>) {
     if (startDate || endDate) scrollRef.current?.scrollTo({ y: 0 });
     else scrollRef.current?.scrollToEnd();
@@ -63,9 +73,7 @@ export function StayForm({ records, header }: StayFormProps) {
         label={t('stays.form.startDate')}
         value={values.startDate}
         error={errors.startDate?.message}
-        onChange={(startDate) =>
-          handleChange({ startDate, endDate: getLaterDate(startDate, values.endDate) })
-        }
+        onChange={handleStartDateChange}
       />
       <DateField
         label={t('stays.form.endDate')}
@@ -84,14 +92,16 @@ export function StayForm({ records, header }: StayFormProps) {
         error={errors.visitWeekdays?.message}
         onChange={(visitWeekdays) => handleChange({ visitWeekdays })}
       />
-      <Stepper
-        label={t('stays.form.visitsPerDay')}
-        description={totals}
-        value={values.visitsPerDay}
-        min={1}
-        max={MAX_VISITS_PER_DAY}
-        onChange={(visitsPerDay) => handleChange({ visitsPerDay })}
-      />
+      <Card>
+        <Stepper
+          label={t('stays.form.visitsPerDay')}
+          description={totals}
+          value={values.visitsPerDay}
+          min={1}
+          max={MAX_VISITS_PER_DAY}
+          onChange={(visitsPerDay) => handleChange({ visitsPerDay })}
+        />
+      </Card>
     </Screen>
   );
 }

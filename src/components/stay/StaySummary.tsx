@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { JournalPanel } from '@/components/journal/JournalPanel';
 import { SPACING } from '@/config/theme';
 import { countStayDays } from '@/domain/staySchedule';
+import { preventLineBreaks } from '@/domain/text';
 import { countDaysBetween } from '@/domain/time';
 import type { LocalDate, StayStatus } from '@/domain/types';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
@@ -28,7 +29,7 @@ export function StaySummary({ overview, status, today }: StaySummaryProps) {
   const navigation = useNavigation();
   const { stay, client, pets, hasFinishedVisit } = overview;
 
-  const details = [client.ownerName, formatDateRange(stay.startDate, stay.endDate, language)];
+  const details = [formatDateRange(stay.startDate, stay.endDate, language)];
   const dayNumber = countDaysBetween(stay.startDate, today) + 1;
   const dayCount = countStayDays(stay);
   if (status === 'active' && dayNumber >= 1 && dayCount > 1)
@@ -43,7 +44,7 @@ export function StaySummary({ overview, status, today }: StaySummaryProps) {
             {formatPetNames(pets, language)}
           </Text>
           <Text variant="detail" tone="secondary">
-            {details.join(' · ')}
+            {[client.ownerName, ...details.map(preventLineBreaks)].join(' · ')}
           </Text>
           {status !== 'active' && <StayStatusBadge status={status} />}
         </View>

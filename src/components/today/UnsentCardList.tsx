@@ -8,11 +8,9 @@ import { Text } from '@/components/common/Text';
 import type { AgendaVisit } from '@/domain/agenda';
 import { getVisitStart } from '@/domain/visitTimes';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
-import { formatDateTime, formatPetNames } from '@/i18n/formatters';
+import { formatDateTime, formatStayName } from '@/i18n/formatters';
 
 const COLLAPSED_CARD_COUNT = 2;
-/** With more pets than this, the banner names the owner. */
-const MAX_NAMED_PET_COUNT = 2;
 
 export function UnsentCardList({ entries }: { entries: AgendaVisit[] }) {
   const { t } = useTranslation();
@@ -30,10 +28,7 @@ export function UnsentCardList({ entries }: { entries: AgendaVisit[] }) {
           tone="warning"
           icon="paper-plane"
           message={t('today.unsentCard', {
-            name:
-              pets.length > MAX_NAMED_PET_COUNT
-                ? client.ownerName
-                : formatPetNames(pets, locale.language),
+            name: formatStayName({ client, pets }, locale.language),
           })}
           action={{
             label: t('today.send'),

@@ -31,13 +31,14 @@ export function VisitInProgressCard({ entry, currentTime }: VisitInProgressCardP
   const formatStart =
     getVisitDate(visit) === toLocalDate(currentTime) ? formatClockTime : formatDateTime;
   const startText = t('today.startedAt', { time: formatStart(getVisitStart(visit), locale) });
+  const street = visit.placeLabel?.split(',')[0];
 
   return (
     <Card variant="tinted">
       <StayLink
         details={entry}
         overline={t('today.inProgress', { duration })}
-        description={visit.placeLabel ? `${startText} · ${visit.placeLabel}` : startText}
+        description={street ? `${startText} · ${street}` : startText}
       />
       {isVisitOverdue(visit, currentTime) && (
         <Banner

@@ -1,5 +1,6 @@
 import type { AgendaSectionName, StayProgress } from '@/domain/agenda';
 import { findNextVisitDate } from '@/domain/staySchedule';
+import { preventLineBreaks } from '@/domain/text';
 import { addLocalDays } from '@/domain/time';
 import type { LocalDate } from '@/domain/types';
 import { getVisitStart } from '@/domain/visitTimes';
@@ -15,11 +16,13 @@ export function describeProgress(
 ): string {
   const t = getTranslator(locale.language);
   const lastVisit = finishedVisits.at(-1);
-  const lastTime = lastVisit && formatClockTime(getVisitStart(lastVisit), locale);
+  const lastTime = lastVisit ? formatClockTime(getVisitStart(lastVisit), locale) : '';
   const formatFutureDate = (date: LocalDate): string =>
     date === addLocalDays(today, 1)
       ? t('today.tomorrow')
       : formatDate(date, 'short', locale.language);
+  const appendToOwner = (detail: string): string =>
+    `${client.ownerName} · ${preventLineBreaks(detail)}`;
 
   switch (sectionName) {
     case 'upNext': {
@@ -27,21 +30,20 @@ export function describeProgress(
         finished: finishedVisits.length,
         expected: expectedVisitCount,
       });
-      return lastTime
-        ? `${counts} · ${t('today.lastVisit', { time: lastTime })}`
-        : `${client.ownerName} · ${counts}`;
+      return lastVisit
+        ? `${counts} · ${preventLineBreaks(t('today.lastVisit', { time: lastTime }))}`
+        : appendToOwner(counts);
     }
     case 'done':
-      return `${client.ownerName} · ${lastTime}`;
+      return appendToOwner(lastTime);
     case 'notDue': {
       const nextDate = findNextVisitDate(stay, today);
-      return nextDate
-        ? `${client.ownerName} · ${t('today.nextVisit', { date: formatFutureDate(nextDate) })}`
-        : client.ownerName;
+      if (!nextDate) return client.ownerName;
+      return `${client.ownerName} · ${t('today.nextVisit', { date: preventLineBreaks(formatFutureDate(nextDate)) })}`;
     }
     case 'justEnded':
-      return `${client.ownerName} · ${formatDateRange(stay.startDate, stay.endDate, locale.language)}`;
+      return appendToOwner(formatDateRange(stay.startDate, stay.endDate, locale.language));
     case 'startingSoon':
-      return `${client.ownerName} · ${formatFutureDate(stay.startDate)}`;
+      return appendToOwner(formatFutureDate(stay.startDate));
   }
 }

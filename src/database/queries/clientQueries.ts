@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, count, eq, gte, isNull } from 'drizzle-orm';
 
 import { clients, pets } from '@/database/schema/clients';
 import { stays } from '@/database/schema/stays';
@@ -54,10 +54,11 @@ export function markClientDeleted(database: Database, clientId: string, deletedA
 }
 
 export function listDeletedClientIds(database: Database): string[] {
+  // SQLite searches the index for a range, but scans the table for IS NOT NULL.
   return database
     .select({ id: clients.id })
     .from(clients)
-    .where(isNotNull(clients.deletedAt))
+    .where(gte(clients.deletedAt, 0))
     .all()
     .map((row) => row.id);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatPhoneNumber } from '@/domain/phoneNumber';
+import { formatPhoneNumber, getWhatsAppUrl } from '@/domain/phoneNumber';
 import type { Channel } from '@/domain/types';
 import { useDependencies } from '@/providers/DependenciesContext';
 import { useToast } from '@/providers/ToastProvider';
@@ -8,9 +8,7 @@ import { useToast } from '@/providers/ToastProvider';
 type ContactMethod = Channel | 'call';
 
 function getContactUrl(method: ContactMethod, phone: string): string {
-  return { call: `tel:${phone}`, sms: `sms:${phone}`, whatsapp: `https://wa.me/${phone.slice(1)}` }[
-    method
-  ];
+  return { call: `tel:${phone}`, sms: `sms:${phone}`, whatsapp: getWhatsAppUrl(phone) }[method];
 }
 
 /** Returns the function that opens the dialer or a conversation for an E.164 `phone`. */

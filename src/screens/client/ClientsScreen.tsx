@@ -13,9 +13,9 @@ import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { PAGE_MARGIN, SPACING } from '@/config/theme';
 import { filterBySearch } from '@/domain/text';
+import { toLocalDate } from '@/domain/time';
 import { useAddClient } from '@/hooks/client/useAddClient';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { toLocalDate } from '@/domain/time';
 import { useScreenQuery } from '@/hooks/useScreenQuery';
 import { readClientSummaries } from '@/services/client/clientListService';
 

@@ -14,6 +14,7 @@ import { UnsentCardList } from '@/components/today/UnsentCardList';
 import { VisitInProgressCard } from '@/components/today/VisitInProgressCard';
 import { SPACING } from '@/config/theme';
 import { buildAgenda, type Agenda } from '@/domain/agenda';
+import { preventLineBreaks } from '@/domain/text';
 import { toLocalDate } from '@/domain/time';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
@@ -36,7 +37,11 @@ export function TodayScreen() {
   function formatSubtitle({ finishedVisitCount, expectedVisitCount }: Agenda): string {
     const date = formatDate(today, 'long', language);
     if (expectedVisitCount === 0) return date;
-    return `${date} · ${t('today.visitsDone', { finished: finishedVisitCount, count: expectedVisitCount })}`;
+    const counts = t('today.visitsDone', {
+      finished: finishedVisitCount,
+      count: expectedVisitCount,
+    });
+    return `${date} · ${preventLineBreaks(counts)}`;
   }
 
   return (

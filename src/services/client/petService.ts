@@ -25,13 +25,14 @@ export async function storePetPhoto(
 }
 
 function removePet(database: Database, pet: Pet, currentTime: EpochMs): void {
+  if (!hasPetHistory(database, pet)) return deletePetRow(database, pet.id);
+
+  upsertPet(database, { ...pet, archivedAt: currentTime });
   // A stay with visits keeps the pet for its reports, and no stay is left without a pet.
   for (const { stay, visitCount } of listClientStays(database, pet.clientId)) {
     const petIds = stay.petIds.filter((petId) => petId !== pet.id);
     if (visitCount === 0 && petIds.length > 0) updateStayRow(database, stay.id, { petIds });
   }
-  if (hasPetHistory(database, pet)) upsertPet(database, { ...pet, archivedAt: currentTime });
-  else deletePetRow(database, pet.id);
 }
 
 function listPhotoPaths(pets: Pet[]): RelativePath[] {

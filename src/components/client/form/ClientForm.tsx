@@ -5,9 +5,9 @@ import { OwnerFields } from './OwnerFields';
 import { PetListFields } from './PetListFields';
 
 import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { IconButton } from '@/components/common/IconButton';
 import { useClientForm } from '@/hooks/client/useClientForm';
 import type { ClientProfile } from '@/services/client/clientService';
 

@@ -24,7 +24,9 @@ export function PetFields({ clientId, petIndex }: PetFieldsProps) {
   return (
     <>
       <View style={styles.row}>
-        <PetPhotoField clientId={clientId} petIndex={petIndex} />
+        <View>
+          <PetPhotoField clientId={clientId} petIndex={petIndex} />
+        </View>
         <ClientTextField
           name={`pets.${petIndex}.name`}
           nextName={`pets.${petIndex}.notes`}

@@ -18,7 +18,7 @@ export const clients: StringTable['clients'] = {
   empty: {
     title: 'Qui gardez-vous ?',
     message: 'Ajoutez un propriétaire et ses animaux, puis envoyez votre premier compte rendu.',
-    action: 'Ajouter un premier client',
+    action: 'Créer un client',
   },
   noResults: {
     title: 'Aucun résultat',

@@ -2,8 +2,8 @@ import type { StringTable } from '../en';
 
 export const today: StringTable['today'] = {
   title: 'Aujourd’hui',
-  visitsDone_one: 'visites faites : {{finished}}/{{count}}',
-  visitsDone_other: 'visites faites : {{finished}}/{{count}}',
+  visitsDone_one: '{{finished}}/{{count}} visite faite',
+  visitsDone_other: '{{finished}}/{{count}} visites faites',
   sections: {
     upNext: 'À faire',
     done: 'Fait',
