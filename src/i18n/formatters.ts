@@ -7,7 +7,7 @@ import { getTranslator } from './i18n';
 import type { StringTable } from './locales/en';
 
 import { parseLocalDate, toWallClockTime, type ZonedTime } from '@/domain/time';
-import type { Language, LocalDate } from '@/domain/types';
+import type { Language, LocalDate, StayDetails } from '@/domain/types';
 
 export interface FormatLocale {
   language: Language;
@@ -18,6 +18,7 @@ export interface FormatLocale {
 type DateStyle = keyof StringTable['formats']['datePatterns'];
 
 const DATE_LOCALES = { en: enUS, fr, es };
+const MAX_NAMED_PET_COUNT = 2;
 
 /** Spanish "y" becomes "e" before this sound: "Luna e Iris", but "Luna y Hielo". */
 const LEADING_I_SOUND = /^h?[ií](?![aeoáéó])/i;
@@ -115,6 +116,14 @@ export function formatPetNames(pets: { name: string }[], language: Language): st
     pets.map((pet) => pet.name),
     language
   );
+}
+
+/** Returns the pets' names, or the owner's name when there are too many pets for a banner. */
+export function formatStayName(
+  { client, pets }: Pick<StayDetails, 'client' | 'pets'>,
+  language: Language
+): string {
+  return pets.length > MAX_NAMED_PET_COUNT ? client.ownerName : formatPetNames(pets, language);
 }
 
 function padNumber(value: number): string {

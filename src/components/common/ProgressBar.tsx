@@ -1,17 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '@/config/theme';
+import { RADII, type Tone } from '@/config/theme';
 import { useTheme } from '@/providers/ThemeProvider';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
+  /** The tone of the Banner that contains the bar. */
+  tone?: Tone;
   'aria-label': string;
 }
 
-export function ProgressBar({ progress, 'aria-label': accessibilityLabel }: ProgressBarProps) {
-  const { colors } = useTheme();
+export function ProgressBar({
+  progress,
+  tone,
+  'aria-label': accessibilityLabel,
+}: ProgressBarProps) {
+  const { colors, tones } = useTheme();
   const percent = Math.round(Math.min(progress, 1) * 100);
+  const trackColor = tone ? colors.surface : colors.accentSoftFill;
+  const fillColor = tone ? tones[tone].text : colors.accentFill;
 
   return (
     <View
@@ -21,9 +29,9 @@ export function ProgressBar({ progress, 'aria-label': accessibilityLabel }: Prog
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors.accentSoftFill }]}
+      style={[styles.bar, { backgroundColor: trackColor }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accentFill }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: fillColor }]} />
     </View>
   );
 }
