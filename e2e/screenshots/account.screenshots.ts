@@ -108,6 +108,7 @@ test('settings and deletion', async ({ phone, page, t, usesLongestContent, saveS
   await phone.pressButton(new RegExp(`^${t('settings.language')}`));
   await saveScreenshot('settings-language');
   await page.getByRole('radio', { name: t('settings.system') }).click();
+  await expect(page.locator('[role=radio]')).toHaveCount(0);
 
   await phone.getButton(t('account.deletion.title')).hover();
   await saveScreenshot('settings-bottom');
