@@ -1,3 +1,5 @@
+import type { ClientSeed } from '@dev/data/seedTypes';
+
 import type { Phone } from './support/Phone';
 import { expect, test } from './support/fixtures';
 import { DEMO_LOGO, openLatestVisit, openSeededStay } from './support/reportCards';
@@ -7,8 +9,6 @@ import {
   LONGEST_BUSINESS_NAME,
   LONGEST_NOTES,
 } from './support/reportSeeds';
-
-import type { ClientSeed } from '@dev/data/seedTypes';
 
 /** Measures the card at the moment of its capture, in the units of the 360×450 design. */
 async function measureCard(phone: Phone, client: ClientSeed) {

@@ -1,3 +1,5 @@
+import type { ClientSeed } from '@dev/data/seedTypes';
+
 import type { Phone } from './support/Phone';
 import { expect, test } from './support/fixtures';
 import { openSeededStay } from './support/reportCards';
@@ -10,8 +12,6 @@ import {
   TYPICAL_NOTES,
 } from './support/reportSeeds';
 import { printExportedHtml, readPageTexts } from './support/stayPdfs';
-
-import type { ClientSeed } from '@dev/data/seedTypes';
 
 async function exportPageTexts(phone: Phone, client: ClientSeed): Promise<string[]> {
   await openSeededStay(phone, client);

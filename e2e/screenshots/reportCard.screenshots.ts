@@ -1,3 +1,5 @@
+import type { ClientSeed } from '@dev/data/seedTypes';
+
 import {
   DEMO_LOGO,
   getCardImage,
@@ -18,7 +20,6 @@ import {
 import { test } from '../support/screenshotFixtures';
 
 import { ACCENT_COLORS, LANGUAGES } from '@/domain/types';
-import type { ClientSeed } from '@dev/data/seedTypes';
 
 type CardCase = [name: string, client: ClientSeed, branding: Branding];
 

@@ -1,3 +1,4 @@
+import type { ClientSeed } from '@dev/data/seedTypes';
 import { expect, type Locator } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -9,7 +10,6 @@ import { API_URL } from './addresses';
 import type { BusinessProfile } from '@/api/generated';
 import { getMonogram } from '@/domain/monogram';
 import { getTranslator } from '@/i18n/i18n';
-import type { ClientSeed } from '@dev/data/seedTypes';
 
 export const DEMO_LOGO = readFileSync('dev/demo/photos/logo.png');
 

@@ -1,6 +1,7 @@
+import type { ClientSeed, DemoPhotoName, VisitSeed } from '@dev/data/seedTypes';
+
 import { createCustomTask, TASK_CODES } from '@/domain/tasks';
 import type { Language } from '@/domain/types';
-import type { ClientSeed, DemoPhotoName, VisitSeed } from '@dev/data/seedTypes';
 
 export const SIX_PHOTOS: DemoPhotoName[] = [
   'miso-1',

@@ -31,7 +31,9 @@ export function layoutPhotoRows<Photo extends Size>(
 
   const singleRowHeight = justifyRow(photos, area.width).height;
   let bestRows = [{ photos, height: Math.min(singleRowHeight, MAX_SINGLE_ROW_HEIGHT_PT) }];
-  for (let splitIndex = 1; splitIndex < photos.length; splitIndex += 1) {
+  if (photos.length === 1) return bestRows;
+
+  for (const splitIndex of [Math.floor(photos.length / 2), Math.ceil(photos.length / 2)]) {
     const rows = [
       justifyRow(photos.slice(0, splitIndex), area.width),
       justifyRow(photos.slice(splitIndex), area.width),

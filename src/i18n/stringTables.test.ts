@@ -14,10 +14,13 @@ const listKeys = (table) =>
     .map(([key]) => key)
     .sort();
 
+/** A language may write the minutes of a duration padded or unpadded. */
+function listPlaceholders(text) {
+  return [...new Set(text.replace('paddedMinutes', 'minutes').match(/{{.*?}}/g))].sort();
+}
+
 function mapPlaceholders(table) {
-  return Object.fromEntries(
-    listEntries(table).map(([key, text]) => [key, new Set(text.match(/{{.*?}}/g))])
-  );
+  return Object.fromEntries(listEntries(table).map(([key, text]) => [key, listPlaceholders(text)]));
 }
 
 describe.each([
@@ -48,5 +51,5 @@ it('has no breaking space before French double punctuation', () => {
 });
 
 it('uses the French singular for zero', () => {
-  expect(getTranslator('fr')('pdf.visitCount', { count: 0 })).toBe('0 visite');
+  expect(getTranslator('fr')('stays.visitCount', { count: 0 })).toBe('0 visite');
 });

@@ -31,7 +31,7 @@ export function PdfSummary({ title, part, accessory }: PdfSummaryProps) {
         <Text variant="detail">{formatDateRange(part.startDate, part.endDate, language)}</Text>
         <Text variant="caption" tone="secondary">
           {joinLabels([
-            t('pdf.visitCount', { count: part.visits.length }),
+            t('stays.visitCount', { count: part.visits.length }),
             photoCount > 0 ? t('pdf.photoCount', { count: photoCount }) : null,
           ])}
         </Text>

@@ -43,7 +43,6 @@ export function CardHeader({ content: { businessName, report }, logo, fit }: Car
         <CardText
           size={layout.brandSize}
           weight="extraBold"
-          lineHeightRatio={1.2}
           color={colors.text}
           style={styles.businessName}
         >

@@ -18,7 +18,7 @@ const SampleIllustration = memo(function SampleIllustration() {
   return (
     <View style={[StyleSheet.absoluteFill, styles.illustration]}>
       <Svg width="100%" height="100%" viewBox="-20 0 360 250" preserveAspectRatio="xMidYMid slice">
-        <Circle cx={14} cy={42} r={22} fill={ARTWORK_COLORS.cream} />
+        <Circle cx={30} cy={40} r={20} fill={ARTWORK_COLORS.cream} />
         <Ellipse cx={300} cy={230} rx={190} ry={78} fill={COAT_COLORS.chocolate.backdrop} />
         <Ellipse cx={110} cy={262} rx={300} ry={82} fill={ARTWORK_COLORS.green} />
         <WelcomeScene accent={colors.accentFill} />

@@ -1,13 +1,12 @@
 import { createPhoneWithVisits } from '@dev/testing/createPhoneWithVisits';
 import { launchApp } from '@dev/testing/launchApp';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/pressButton';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TimeoutError } from '@/services/runWithTimeout';
 
 const openExport = (phone) =>
   launchApp(phone, { name: 'StayPdf', params: { stayId: phone.stay.id } });
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole('button', { name, busy: false }));
 const listSharedFileNames = (phone) =>
   phone.device.listEvents('file_shared').map(({ file }) => file.fileName);
 
@@ -26,6 +25,7 @@ it('says that a visit in progress is omitted', async () => {
 it('shares the PDF again without printing it again', async () => {
   const phone = await createPhoneWithVisits([{}]);
   await openExport(phone);
+  await screen.findByRole('button', { name: 'Share PDF', busy: false });
 
   await pressButton('Share PDF');
 

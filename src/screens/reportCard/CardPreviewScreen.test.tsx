@@ -1,6 +1,7 @@
 import { createPhoneWithVisits } from '@dev/testing/createPhoneWithVisits';
 import { launchApp } from '@dev/testing/launchApp';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/pressButton';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ReportCard } from '@/components/reportCard/ReportCard';
 
@@ -39,10 +40,23 @@ async function openCapturedCard(visit, outcomes) {
   return phone;
 }
 
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 it('disables Send while a photo is loading', async () => {
   await openPreview({ photos: ['miso-1'] });
 
   expect(getButton('Send to Marie Roy')).toBeDisabled();
+});
+
+it('shows an error when a photo has not loaded after 20 seconds', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  await openPreview({ photos: ['miso-1'] });
+
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+  expect(screen.getByText('Couldn’t create the card')).toBeOnTheScreen();
 });
 
 it('describes the card to a screen reader', async () => {
@@ -68,7 +82,7 @@ it('captures again after a failure', async () => {
   await screen.findByText('Couldn’t create the card');
   phone.device.setOutcomes({ cardCapture: 'success' });
 
-  await userEvent.press(getButton('Try again'));
+  await pressButton('Try again');
   await completeLayout();
 
   expect(await findCardImage()).toBeOnTheScreen();
@@ -93,7 +107,7 @@ it('leaves the card unsent when the share sheet fails', async () => {
     .spyOn(phone.dependencies.shareSheet, 'shareFile')
     .mockRejectedValue(new Error('No activity'));
 
-  await userEvent.press(getButton('Send to Marie Roy'));
+  await pressButton('Send to Marie Roy');
 
   expect(await screen.findByText(/^Couldn’t send the card/)).toBeOnTheScreen();
   expect(getButton('Send to Marie Roy')).toBeEnabled();
@@ -102,7 +116,7 @@ it('leaves the card unsent when the share sheet fails', async () => {
 it('offers Send again after Undo', async () => {
   await openCapturedCard({ isCardSent: true });
 
-  await userEvent.press(getButton('Undo'));
+  await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: 'Send to Marie Roy' })).toBeEnabled();
 });
@@ -110,7 +124,7 @@ it('offers Send again after Undo', async () => {
 it('resends a sent card', async () => {
   const phone = await openCapturedCard({ isCardSent: true });
 
-  await userEvent.press(getButton('Send again'));
+  await pressButton('Send again');
 
   await waitFor(() => expect(phone.device.listEvents('file_shared')).toHaveLength(1));
 });
@@ -118,7 +132,7 @@ it('resends a sent card', async () => {
 it('confirms a saved image', async () => {
   await openCapturedCard();
 
-  await userEvent.press(getButton('Save image'));
+  await pressButton('Save image');
 
   expect(await screen.findByText('Saved to your photos.')).toBeOnTheScreen();
 });
@@ -126,8 +140,8 @@ it('confirms a saved image', async () => {
 it('leads to the system settings when saving is denied', async () => {
   const phone = await openCapturedCard({}, { photoAccess: 'denied' });
 
-  await userEvent.press(getButton('Save image'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButton('Save image');
+  await pressButton('Open settings');
 
   expect(phone.device.listEvents('system_settings_opened')).toHaveLength(1);
 });

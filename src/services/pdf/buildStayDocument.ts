@@ -31,7 +31,7 @@ function buildPartLabel({ stay, client, parts }: PdfPlan, part: PdfPart): string
   const { startDate, endDate } = getStayDateRange(stay, stayVisits);
   const summary = joinLabels([
     formatFullDateRange(startDate, endDate, client.lang),
-    t('pdf.visitCount', { count: stayVisits.length }),
+    t('stays.visitCount', { count: stayVisits.length }),
     formatTotalDuration(stayVisits, client.lang),
   ]);
   return joinLabels([

@@ -6,16 +6,16 @@ import type { EmbeddedImage, StayDocument } from './stayDocument';
 
 import { getSitter } from '@/database/queries/sitterQueries';
 import { buildExportFileName } from '@/domain/exportFileName';
-import type { PdfPrinter } from '@/platform/pdfPrinter';
 import type { SharedFile } from '@/platform/sharing';
 import type { AccountScope } from '@/services/accountScope';
+import { createSerialRunner } from '@/services/createSerialRunner';
 import { runWithTimeout } from '@/services/runWithTimeout';
 
 const IMAGE_TIMEOUT_MS = 30_000;
 const PRINT_TIMEOUT_MS = 120_000;
 
-/** The latest job of each printer. Concurrent jobs hang on Android, and none can be aborted. */
-const lastPrintJobs = new WeakMap<PdfPrinter, Promise<unknown>>();
+/** Concurrent print jobs hang on Android, and none can be aborted. */
+const runPrintJob = createSerialRunner();
 
 export interface PdfProgress {
   /** Equals `photoCount` while the pages are being printed. */
@@ -58,7 +58,9 @@ export async function exportStayPdf(
   const { logoUri } = getSitter(scope.database);
   const logo = logoUri ? await runWithTimeout(embedLogo(scope, logoUri), IMAGE_TIMEOUT_MS) : null;
   const stayDocument = buildStayDocument(scope, plan, part, { logo, photosById });
-  const uri = await enqueuePrintJob(scope.pdfPrinter, stayDocument, signal);
+  const uri = await runPrintJob(scope, async () =>
+    signal.aborted ? null : printDocument(scope, stayDocument)
+  );
   if (uri === null || signal.aborted) return null;
 
   const petNames = plan.pets.map((pet) => pet.name);
@@ -69,19 +71,7 @@ export async function exportStayPdf(
   };
 }
 
-function enqueuePrintJob(
-  pdfPrinter: PdfPrinter,
-  stayDocument: StayDocument,
-  signal: AbortSignal
-): Promise<string | null> {
-  async function printDocument(): Promise<string | null> {
-    if (signal.aborted) return null;
-    const html = renderStayHtml(stayDocument);
-    return runWithTimeout(pdfPrinter.printToFile(html, stayDocument.pageLayout), PRINT_TIMEOUT_MS);
-  }
-
-  const previousJob = lastPrintJobs.get(pdfPrinter) ?? Promise.resolve();
-  const job = previousJob.then(printDocument, printDocument);
-  lastPrintJobs.set(pdfPrinter, job);
-  return job;
+function printDocument({ pdfPrinter }: AccountScope, stayDocument: StayDocument): Promise<string> {
+  const html = renderStayHtml(stayDocument);
+  return runWithTimeout(pdfPrinter.printToFile(html, stayDocument.pageLayout), PRINT_TIMEOUT_MS);
 }

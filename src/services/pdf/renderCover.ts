@@ -36,7 +36,7 @@ function renderVisitTable({ language, visits, totalDurationLabel }: StayDocument
       ${visits.map(renderVisitRow)}
       <tr class="total">
         <td colspan="2">${t('pdf.document.total')}</td>
-        <td>${t('pdf.visitCount', { count: visits.length })}</td>
+        <td>${t('stays.visitCount', { count: visits.length })}</td>
         <td>${totalDurationLabel}</td>
       </tr>
     </tbody>

@@ -113,6 +113,9 @@ function buildVisitRules({ colors }: Theme, maxHeightPt: number): string {
       padding: 0.22em 0.8em 0.22em 0.6em; border: 1pt solid; border-radius: 1.1em;
       font-size: 0.94em; font-weight: 800;
     }
+    .dense .medication { width: 100%; padding: 0; border: 0; background: none; font-size: 8pt; }
+    .dense .medication, .dense .note { line-height: 1.2; }
+    .dense .note { font-size: 1em; }
     .attention { margin-bottom: 0.9em; padding: 0.4em 0.8em; font-size: 1.05em; }
     .note {
       padding: 0.8em 1.1em; border: 1pt solid ${colors.tintedBorder}; border-radius: 12pt;

@@ -16,8 +16,8 @@ import { getTranslator } from '@/i18n/i18n';
 /** It only selects the number of photo rows; the style sheet fits them to the actual text. */
 const TYPICAL_TEXT_HEIGHT_PT = 260;
 const MAX_NOTE_LINE_COUNT = 8;
-/** From this count on, smaller type leaves more of the page to the photos. */
-const DENSE_MEDICATION_COUNT = 3;
+/** Above this many characters, smaller type leaves more of the page to the photos. */
+const MAX_REGULAR_TEXT_LENGTH = 560;
 
 function renderPhotoRow({ photos, height }: PhotoRow<EmbeddedImage>): Markup {
   const images = photos.map((photo) => markup`<img alt="" src="${photo.dataUri}">`);
@@ -30,7 +30,7 @@ function renderTask({ code, label }: ReportTask): Markup | null {
 
 function renderMedication({ outcome, label }: ReportMedication): Markup | null {
   const kind = outcome === 'given' ? 'medication_given' : 'not_given';
-  return renderIconLabel(kind, label, `chip ${kind}`);
+  return renderIconLabel(kind, label, `chip medication ${kind}`);
 }
 
 function renderChipGroup(heading: string, chips: (Markup | null)[]): Markup | null {
@@ -51,7 +51,8 @@ export function renderVisitPage(
   const t = getTranslator(stayDocument.language);
   const { width, height } = getPrintableSize(stayDocument.pageLayout);
   const photoRows = layoutPhotoRows(photos, { width, height: height - TYPICAL_TEXT_HEIGHT_PT });
-  const isDense = report.medications.length >= DENSE_MEDICATION_COUNT;
+  const labels = [...report.tasks, ...report.medications].map(({ label }) => label);
+  const isDense = joinLabels([...labels, report.note]).length > MAX_REGULAR_TEXT_LENGTH;
 
   return markup`<section class="visit"><div class="page ${isDense && 'dense'}">
     <header>

@@ -1,7 +1,5 @@
 export const pdf = {
   title: 'Export PDF',
-  visitCount_one: '{{count}} visit',
-  visitCount_other: '{{count}} visits',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   part: 'Part {{number}} of {{total}}',

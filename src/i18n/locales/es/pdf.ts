@@ -2,8 +2,6 @@ import type { StringTable } from '../en';
 
 export const pdf: StringTable['pdf'] = {
   title: 'Exportar PDF',
-  visitCount_one: '{{count}} visita',
-  visitCount_other: '{{count}} visitas',
   photoCount_one: '{{count}} foto',
   photoCount_other: '{{count}} fotos',
   part: 'Parte {{number}} de {{total}}',

@@ -2,8 +2,6 @@ import type { StringTable } from '../en';
 
 export const pdf: StringTable['pdf'] = {
   title: 'Exporter en PDF',
-  visitCount_one: '{{count}} visite',
-  visitCount_other: '{{count}} visites',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   part: 'Partie {{number}} sur {{total}}',
