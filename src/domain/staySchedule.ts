@@ -1,7 +1,7 @@
 import { addLocalDays, countDaysBetween, parseLocalDate } from './time';
 import type { LocalDate, Stay } from './types';
 
-export type StaySchedule = Pick<Stay, 'startDate' | 'endDate' | 'visitsPerDay' | 'visitWeekdays'>;
+type StaySchedule = Pick<Stay, 'startDate' | 'endDate' | 'visitsPerDay' | 'visitWeekdays'>;
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 

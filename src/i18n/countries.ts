@@ -6,7 +6,7 @@ import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonen
 
 import type { Language } from '@/domain/types';
 
-export interface Country {
+interface Country {
   code: CountryCode;
   name: string;
   /** With its plus sign. */

@@ -18,11 +18,17 @@ export type StackRoutes = {
   /** Edits the client when `clientId` is given. */
   ClientForm: { clientId?: string };
   ClientDetail: { clientId: string };
-  /**
-   * Edits `stayId`, and reopens it when `isExtension` is set. Otherwise creates a stay, with the
-   * pets and schedule of `repeatedStayId` when that is given.
-   */
-  StayForm: { clientId: string; stayId?: string; isExtension?: boolean; repeatedStayId?: string };
+  StayForm: {
+    clientId: string;
+    /** The stay to edit. Without it, the form creates one. */
+    stayId?: string;
+    /** Saving reopens `stayId`. */
+    isExtension?: boolean;
+    /** The stay whose pets and schedule the new stay copies. */
+    repeatedStayId?: string;
+    /** The Client Form has just created `clientId`. */
+    isNewClient?: boolean;
+  };
   StayDetail: { stayId: string };
   StayPdf: { stayId: string };
   VisitLog: { visitId: string };

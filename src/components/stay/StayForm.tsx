@@ -15,6 +15,7 @@ import { Stepper } from '@/components/common/Stepper';
 import { MAX_STAY_DAYS, MAX_VISITS_PER_DAY } from '@/config/limits';
 import type { StayFormValues } from '@/domain/stayForm';
 import { countScheduledVisits, countStayDays } from '@/domain/staySchedule';
+import { preventLineBreaks } from '@/domain/text';
 import { getLaterDate } from '@/domain/time';
 import type { LocalDate } from '@/domain/types';
 import { useStayForm } from '@/hooks/stay/useStayForm';
@@ -23,9 +24,10 @@ import type { StayFormRecords } from '@/services/stay/stayFormService';
 interface StayFormProps {
   records: StayFormRecords;
   header: ReactNode;
+  isNewClient?: boolean;
 }
 
-export function StayForm({ records, header }: StayFormProps) {
+export function StayForm({ records, header, isNewClient }: StayFormProps) {
   const { t } = useTranslation();
   const { form, saveValues } = useStayForm(records);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -35,8 +37,11 @@ export function StayForm({ records, header }: StayFormProps) {
   const dayCount = countStayDays(values);
   const totals =
     dayCount >= 1 && dayCount <= MAX_STAY_DAYS
-      ? `${t('stays.dayCount', { count: dayCount })} · ${t('stays.visitCount', { count: countScheduledVisits(values) })}`
-      : undefined;
+      ? [
+          t('stays.dayCount', { count: dayCount }),
+          t('stays.visitCount', { count: countScheduledVisits(values) }),
+        ]
+      : [];
 
   function handleChange(changes: Partial<StayFormValues>) {
     form.setValues(changes, { shouldDirty: true });
@@ -68,6 +73,7 @@ export function StayForm({ records, header }: StayFormProps) {
         />
       }
     >
+      {isNewClient && <Banner tone="success" message={t('clients.added')} />}
       {records.isExtension && <Banner message={t('stays.form.reopens')} />}
       <DateField
         label={t('stays.form.startDate')}
@@ -95,7 +101,7 @@ export function StayForm({ records, header }: StayFormProps) {
       <Card>
         <Stepper
           label={t('stays.form.visitsPerDay')}
-          description={totals}
+          description={totals.map(preventLineBreaks).join(' · ')}
           value={values.visitsPerDay}
           min={1}
           max={MAX_VISITS_PER_DAY}

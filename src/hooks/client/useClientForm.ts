@@ -80,8 +80,9 @@ export function useClientForm(profile: ClientProfile | null): ClientFormControls
     } else if (profile) {
       leaveScreen(() => navigation.goBack());
     } else {
-      leaveScreen(() => navigation.dispatch(StackActions.replace('StayForm', { clientId })));
-      showToast({ tone: 'success', message: t('clients.added') });
+      leaveScreen(() =>
+        navigation.dispatch(StackActions.replace('StayForm', { clientId, isNewClient: true }))
+      );
     }
   }
 

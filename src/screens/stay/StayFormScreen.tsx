@@ -27,7 +27,11 @@ export function StayFormScreen({ route, navigation }: ScreenProps<'StayForm'>) {
     <QueryContent query={query} fallbackHeader={<ScreenHeader title={title} />}>
       {(records) => {
         const header = <ScreenHeader title={title} subtitle={records.client.ownerName} />;
-        if (records.pets.length > 0) return <StayForm records={records} header={header} />;
+        if (records.pets.length > 0) {
+          return (
+            <StayForm records={records} header={header} isNewClient={route.params.isNewClient} />
+          );
+        }
         return (
           <Screen header={header}>
             <EmptyState

@@ -7,10 +7,8 @@ import { CHANNEL_ICONS } from '../channelIcons';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import type { ClientFormInput } from '@/domain/clientForm';
-import { CHANNELS, LANGUAGES } from '@/domain/types';
-import { LANGUAGE_NAMES } from '@/i18n/i18n';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { CHANNELS } from '@/domain/types';
+import { LANGUAGE_OPTIONS } from '@/i18n/languageOptions';
 
 export function OwnerFields() {
   const { t } = useTranslation();
