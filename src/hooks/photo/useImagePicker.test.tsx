@@ -1,10 +1,12 @@
-import { act, renderHook, screen } from '@testing-library/react-native';
+import { renderHook, screen, waitFor } from '@testing-library/react-native';
 
 import { useImagePicker } from './useImagePicker';
 
+import '@/i18n/i18n';
 import type { TemporaryImage } from '@/platform/imageProcessor';
 import { DependenciesContext } from '@/providers/DependenciesContext';
 import { SessionProviders } from '@/providers/SessionProviders';
+
 import type { MemoryPhotoPicker } from '@dev/fakes/memoryImages';
 import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
 
@@ -23,9 +25,8 @@ async function pickImage(selection: MemoryPhotoPicker['selection']) {
   );
 
   let image: TemporaryImage | null | undefined;
-  await act(async () => {
-    image = await result.current('library');
-  });
+  void result.current('library').then((pickedImage) => (image = pickedImage));
+  await waitFor(() => expect(image).toBeDefined());
   return image;
 }
 

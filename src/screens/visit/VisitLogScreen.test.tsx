@@ -12,8 +12,6 @@ async function enterText(label: string, text: string) {
   await act(async () => fireEvent.changeText(field, text));
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('tasks', () => {
   it('saves every toggle of a burst that arrives before a render', async () => {
     const phone = await openVisitLog();
@@ -151,13 +149,14 @@ it('asks about unanswered medication instead of finishing', async () => {
 });
 
 it('opens with Finish disabled, so that a double tap cannot reach it', async () => {
-  await launchApp(await createPhoneWithVisit());
+  // The second opening renders synchronously, from the cache.
+  await openVisitLog();
+  await pressButton('Back');
   const continueButton = await screen.findByRole('button', { name: /^Continue visit/ });
-  jest.useFakeTimers();
 
   fireEvent.press(continueButton);
 
-  expect(await screen.findByRole('button', { name: 'Finish visit' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Finish visit' })).toBeDisabled();
 });
 
 it('is replaced by Card Preview on Finish', async () => {

@@ -70,7 +70,7 @@ export const visit = {
   },
   attention: {
     label: 'Needs your attention',
-    description: 'Leads the owner’s card.',
+    description: 'Alerts the owner on the card.',
     advice: 'Explain in the note. If it’s urgent, call.',
     call: 'Call the owner',
   },

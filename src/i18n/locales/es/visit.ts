@@ -73,7 +73,7 @@ export const visit: StringTable['visit'] = {
   },
   attention: {
     label: 'Requiere tu atención',
-    description: 'Encabeza el informe.',
+    description: 'Avisa al cliente en el informe.',
     advice: 'Explícalo en la nota. Si es urgente, llama.',
     call: 'Llamar al cliente',
   },
@@ -95,7 +95,7 @@ export const visit: StringTable['visit'] = {
     message: 'Sus tareas, dosis, fotos y nota se eliminarán para siempre.',
   },
   times: {
-    addTitle: 'Añadir una visita pasada',
+    addTitle: 'Visita pasada',
     add: 'Añadir visita',
     start: {
       date: 'Fecha de inicio',

@@ -73,7 +73,7 @@ export const visit: StringTable['visit'] = {
   },
   attention: {
     label: 'À surveiller',
-    description: 'En tête du compte rendu.',
+    description: 'Alerte le client sur le compte rendu.',
     advice: 'Expliquez dans la note. En cas d’urgence, appelez.',
     call: 'Appeler le client',
   },
@@ -96,7 +96,7 @@ export const visit: StringTable['visit'] = {
       'Ses tâches, ses prises de médicaments, ses photos et sa note seront définitivement supprimées.',
   },
   times: {
-    addTitle: 'Ajouter une visite passée',
+    addTitle: 'Visite passée',
     add: 'Ajouter la visite',
     start: {
       date: 'Date de début',
