@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { parsePhoneInput, type PhoneInput } from './phoneNumber';
 import { countCharacters, normalizeLine } from './text';
@@ -50,63 +50,68 @@ export function toPetValues(pet: PetProfile): PetValues {
   };
 }
 
-function createLengthCheck(t: TFunction, max: number): z.core.$ZodCheck<string> {
-  return z.refine<string>((text) => countCharacters(text) <= max, t('common.tooLong', { max }));
+type Schema<Output, Input = Output> = z.ZodType<Output, z.ZodTypeDef, Input>;
+
+function createTextSchema(
+  t: TFunction,
+  max: number,
+  normalizeText = normalizeLine
+): Schema<string> {
+  return z
+    .string()
+    .transform((text) => normalizeText(text))
+    .refine((text) => countCharacters(text) <= max, t('common.tooLong', { max }));
 }
 
-function createLineSchema(t: TFunction, maxLength: number): z.ZodMiniString<string> {
-  return z.string().check(z.overwrite(normalizeLine), createLengthCheck(t, maxLength));
-}
+function createPhoneSchema(t: TFunction): Schema<string, PhoneInput> {
+  return z.custom<PhoneInput>().transform((input, refinement) => {
+    const phone = parsePhoneInput(input);
+    if (phone) return phone;
 
-function createPhoneSchema(t: TFunction): z.ZodMiniType<string, PhoneInput> {
-  const inputSchema = z
-    .custom<PhoneInput>()
-    .check(z.refine(({ text }) => normalizeLine(text) !== '', t('clients.errors.phoneRequired')));
-  const parsedSchema = z.pipe(
-    inputSchema,
-    z.transform((input) => parsePhoneInput(input) ?? '')
-  );
-  return z.pipe(parsedSchema, z.string().check(z.minLength(1, t('clients.errors.phoneInvalid'))));
-}
-
-function createPetSchema(t: TFunction): z.ZodMiniType<PetValues, PetValues> {
-  const medicationSchema = z
-    .object({
-      medicationId: z.string(),
-      name: createLineSchema(t, MAX_MEDICATION_NAME_LENGTH),
-      dose: createLineSchema(t, MAX_DOSE_LENGTH),
-    })
-    .check(
-      z.refine(({ name, dose }) => name !== '' || dose === '', {
-        path: ['name'],
-        error: t('clients.errors.medicationNameRequired'),
-      }),
-      z.refine(({ name, dose }) => dose !== '' || name === '', {
-        path: ['dose'],
-        error: t('clients.errors.doseRequired'),
-      })
-    );
-
-  return z.object({
-    petId: z.string(),
-    name: createLineSchema(t, MAX_PET_NAME_LENGTH).check(
-      z.minLength(1, t('clients.errors.petNameRequired'))
-    ),
-    species: z.enum(SPECIES),
-    photoUri: z.nullable(z.string()),
-    notes: z.string().check(z.trim(), createLengthCheck(t, MAX_PET_NOTES_LENGTH)),
-    // A row that was added and left blank is dropped instead of reported.
-    medications: z.pipe(
-      z.array(medicationSchema),
-      z.transform((rows) => rows.filter(({ name }) => name !== ''))
-    ),
+    const isBlank = normalizeLine(input.text) === '';
+    const message = t(isBlank ? 'clients.errors.phoneRequired' : 'clients.errors.phoneInvalid');
+    refinement.addIssue({ code: 'custom', message });
+    return z.NEVER;
   });
 }
 
-export function createClientFormSchema(t: TFunction): z.ZodMiniType<ClientValues, ClientFormInput> {
+function createPetSchema(t: TFunction): Schema<PetValues> {
+  const medicationSchema = z
+    .object({
+      medicationId: z.string(),
+      name: createTextSchema(t, MAX_MEDICATION_NAME_LENGTH),
+      dose: createTextSchema(t, MAX_DOSE_LENGTH),
+    })
+    .refine(({ name, dose }) => name !== '' || dose === '', {
+      path: ['name'],
+      message: t('clients.errors.medicationNameRequired'),
+    })
+    .refine(({ name, dose }) => dose !== '' || name === '', {
+      path: ['dose'],
+      message: t('clients.errors.doseRequired'),
+    });
+
   return z.object({
-    ownerName: createLineSchema(t, MAX_OWNER_NAME_LENGTH).check(
-      z.minLength(1, t('clients.errors.ownerNameRequired'))
+    petId: z.string(),
+    name: createTextSchema(t, MAX_PET_NAME_LENGTH).refine(
+      (name) => name !== '',
+      t('clients.errors.petNameRequired')
+    ),
+    species: z.enum(SPECIES),
+    photoUri: z.string().nullable(),
+    notes: createTextSchema(t, MAX_PET_NOTES_LENGTH, (text) => text.trim()),
+    // A row that was added and left blank is dropped instead of reported.
+    medications: z
+      .array(medicationSchema)
+      .transform((rows) => rows.filter(({ name }) => name !== '')),
+  });
+}
+
+export function createClientFormSchema(t: TFunction): Schema<ClientValues, ClientFormInput> {
+  return z.object({
+    ownerName: createTextSchema(t, MAX_OWNER_NAME_LENGTH).refine(
+      (name) => name !== '',
+      t('clients.errors.ownerNameRequired')
     ),
     phone: createPhoneSchema(t),
     channel: z.enum(CHANNELS),

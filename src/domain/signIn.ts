@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { normalizeLine } from './text';
 
@@ -10,7 +10,7 @@ const EMAIL_SHAPE = /^[^\s@]+@[^\s@.,]+(\.[^\s@.,]+)+$/;
 const COMPLETE_CODE = /\d{3}[\s-]?\d{3}/;
 
 export const signInEmailSchema = z.object({
-  email: z.string().check(z.overwrite(normalizeLine), z.toLowerCase(), z.regex(EMAIL_SHAPE)),
+  email: z.string().transform(normalizeLine).pipe(z.string().toLowerCase().regex(EMAIL_SHAPE)),
 });
 
 /** Returns the code in typed or pasted text, such as "123 456" or a sentence of the email. */

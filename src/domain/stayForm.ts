@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ALL_WEEKDAYS, countScheduledVisits, countStayDays } from './staySchedule';
 import { getScheduledEndAt, getStayEndInstant } from './stayStatus';
@@ -23,8 +23,8 @@ const stayFieldsSchema = z.object({
   startDate: z.string(),
   endDate: z.string(),
   petIds: z.array(z.string()),
-  visitsPerDay: z.int().check(z.gte(1), z.lte(MAX_VISITS_PER_DAY)),
-  visitWeekdays: z.array(z.int()),
+  visitsPerDay: z.number().int().min(1).max(MAX_VISITS_PER_DAY),
+  visitWeekdays: z.array(z.number().int()),
 });
 
 export type StayFormValues = z.infer<typeof stayFieldsSchema>;
@@ -112,17 +112,13 @@ export function createStayFormSchema(
   context: StayFormContext,
   currentTime: EpochMs,
   language: Language
-): typeof stayFieldsSchema {
+): z.ZodEffects<typeof stayFieldsSchema> {
   const t = getTranslator(language);
-  return stayFieldsSchema.check(
-    z.refine(({ petIds }) => petIds.length > 0, {
-      path: ['petIds'],
-      error: t('stays.errors.noPets'),
-    }),
-    z.superRefine((values, refinement) => {
-      const issue = findScheduleIssue(values, context, currentTime, language);
-      if (issue)
-        refinement.addIssue({ code: 'custom', path: [issue.field], message: issue.message });
-    })
-  );
+  return stayFieldsSchema.superRefine((values, refinement) => {
+    if (values.petIds.length === 0) {
+      refinement.addIssue({ code: 'custom', path: ['petIds'], message: t('stays.errors.noPets') });
+    }
+    const issue = findScheduleIssue(values, context, currentTime, language);
+    if (issue) refinement.addIssue({ code: 'custom', path: [issue.field], message: issue.message });
+  });
 }
