@@ -3,7 +3,8 @@ import path from 'node:path';
 
 /** Returns `CHROMIUM_PATH` if it is set, else the `chromium` executable on `PATH`. */
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const candidates = searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, 'chromium'));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);

@@ -1,7 +1,8 @@
 import { use, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
-import { createAutomation } from './automation';
+import { createAutomation, mountCountStore } from './automation';
 import { createBrowserDependencies } from './browserDependencies';
 import { App } from '../../App';
 import { installDemoLogin } from '../demo/installDemoLogin';
@@ -20,12 +21,13 @@ const dependenciesPromise = createBrowserDependencies(device).then((dependencies
 
 export default function BrowserRoot(): ReactElement {
   const dependencies = use(dependenciesPromise);
+  const mountCount = useStore(mountCountStore);
   const { width } = useWindowDimensions();
 
   return (
     <div className="development-page">
       <div className="phone-frame">
-        <App dependencies={dependencies} />
+        <App key={mountCount} dependencies={dependencies} />
       </div>
       {width >= MIN_WIDTH_WITH_PANEL && <OutcomePanel device={device} />}
       <SystemSheet device={device} />

@@ -1,3 +1,6 @@
+import { createStore } from 'zustand';
+
+import { generateHistory, type HistorySeed } from '../data/generateHistory';
 import { seedClient, type SeededClient } from '../data/seedClient';
 import type { ClientSeed } from '../data/seedTypes';
 import { createSeedScope } from '../demo/demoPhotos';
@@ -10,7 +13,13 @@ import { completeSignIn, prepareAccount } from '@/services/sessionService';
 /** What the end-to-end tests reach through `window.automation`. */
 export interface Automation {
   device: DeviceState;
-  startSession(session: AuthSession, seeds: ClientSeed[]): Promise<SeededClient[]>;
+  startSession(
+    session: AuthSession,
+    seeds: ClientSeed[],
+    history?: HistorySeed[]
+  ): Promise<SeededClient[]>;
+  /** Mounts the app again without reloading the page or the database. */
+  remountApp(): void;
 }
 
 declare global {
@@ -19,13 +28,17 @@ declare global {
   }
 }
 
+export const mountCountStore = createStore<number>(() => 0);
+
 export function createAutomation(dependencies: AppDependencies, device: DeviceState): Automation {
   return {
     device,
-    async startSession(session, seeds) {
+    remountApp: () => mountCountStore.setState((mountCount) => mountCount + 1),
+    async startSession(session, seeds, history = []) {
       const scope = createSeedScope(await prepareAccount(dependencies, session));
       const seededClients = [];
       for (const seed of seeds) seededClients.push(await seedClient(scope, seed));
+      for (const seed of history) generateHistory(scope, seed);
       device.store.setState({ events: [] });
       await completeSignIn(dependencies, session);
       return seededClients;

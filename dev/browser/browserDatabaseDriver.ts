@@ -20,7 +20,10 @@ function exportDatabase(connection: SqlJsConnection): Uint8Array {
 }
 
 /** SQLite in memory, saved to IndexedDB after each write, so that a page reload is a restart. */
-export function createBrowserDatabaseDriver(device: DeviceState): DatabaseDriver {
+export function createBrowserDatabaseDriver(
+  device: DeviceState,
+  isPersistent: boolean
+): DatabaseDriver {
   const databases = new Map<string, Promise<Database>>();
 
   async function loadDatabase(name: string): Promise<Database> {
@@ -29,7 +32,7 @@ export function createBrowserDatabaseDriver(device: DeviceState): DatabaseDriver
     let isSaveScheduled = false;
 
     return createSqlJsDatabase(connection, device, () => {
-      if (isSaveScheduled) return;
+      if (isSaveScheduled || !isPersistent) return;
       isSaveScheduled = true;
       // Transactions are synchronous, so none is open when the microtask runs.
       queueMicrotask(() => {

@@ -47,7 +47,8 @@ export async function createBrowserDependencies(device: DeviceState): Promise<Ap
     ...createFakeSharing(device),
     httpClient,
     openWebSocket: (url) => new WebSocket(url),
-    databaseDriver: createBrowserDatabaseDriver(device),
+    // Saving copies the whole database, which a phone never does, so the benchmarks disable it.
+    databaseDriver: createBrowserDatabaseDriver(device, location.search !== '?database=memory'),
     fileStorage: await createBrowserFileStorage(device),
     secureStorage: AsyncStorage,
     preferenceStorage: AsyncStorage,
