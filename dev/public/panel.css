@@ -26,6 +26,11 @@ body,
   outline: none;
 }
 
+/* A multiline input grows with its text on a phone. */
+.phone-frame textarea {
+  field-sizing: content;
+}
+
 .development-page:has(.outcome-panel) {
   align-items: center;
   justify-content: center;

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import type { Ref } from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
@@ -21,27 +21,17 @@ export function TextInput({
   ...inputProps
 }: TextInputProps & { 'aria-label': string }) {
   const { colors, colorScheme } = useTheme();
-  const [contentHeight, setContentHeight] = useState(0);
 
   return (
     <NativeTextInput
       multiline={multiline}
       scrollEnabled={!multiline}
-      onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       selectionColor={colors.accentFill}
       cursorColor={colors.accentText}
-      style={[
-        styles.input,
-        multiline && [
-          styles.multiline,
-          { minHeight: Math.max(MIN_MULTILINE_HEIGHT, contentHeight) },
-        ],
-        { color: colors.text },
-        style,
-      ]}
+      style={[styles.input, multiline && styles.multiline, { color: colors.text }, style]}
       {...inputProps}
     />
   );
@@ -58,5 +48,9 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { lineHeight: TEXT_VARIANTS.body.lineHeight, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: MIN_MULTILINE_HEIGHT,
+    lineHeight: TEXT_VARIANTS.body.lineHeight,
+    textAlignVertical: 'top',
+  },
 });
