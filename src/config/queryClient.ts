@@ -16,7 +16,7 @@ export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 1000 },
     },
     mutationCache: new MutationCache({
       onSettled: (_data, _error, _variables, _result, mutation) => {
