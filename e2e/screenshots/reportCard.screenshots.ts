@@ -34,6 +34,11 @@ const CARD_CASES: CardCase[] = [
       { accentColor, logo: accentColor === 'pink' ? DEMO_LOGO : undefined },
     ];
   }),
+  [
+    '2-landscape-photos',
+    createTypicalClient([createTypicalVisit('en', { photos: ['pixel-1', 'miso-2'], note: '' })]),
+    { accentColor: 'blue' },
+  ],
   ['tasks-only', createTypicalClient([createTypicalVisit('en', { photos: [], note: '' })]), {}],
   ...Object.entries(LONGEST_NOTES).map(([noteKind, note]): CardCase => [
     `densest-${noteKind}`,

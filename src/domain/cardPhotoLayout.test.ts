@@ -64,6 +64,13 @@ it('gives a portrait cover the full height beside two landscape photos', () => {
   expect(cover).toMatchObject({ left: 0, top: 0, height: 230 });
 });
 
+it('staggers two landscape photos as squares', () => {
+  expect(layoutCardPhotos([LANDSCAPE, LANDSCAPE], { width: 328, height: 230 }, OPTIONS)).toEqual([
+    { left: 0, top: 0, width: 162, height: 162 },
+    { left: 166, top: 68, width: 162, height: 162 },
+  ]);
+});
+
 it('narrows a lone portrait photo in a low area', () => {
   const [frame] = layoutCardPhotos([PORTRAIT], { width: 340, height: 100 }, OPTIONS);
 

@@ -32,6 +32,15 @@ const VERTICAL_CROP_PENALTY = 1.4;
 /** A single row is narrowed and centered instead of showing less of its photos' height. */
 const MIN_VISIBLE_HEIGHT_RATIO = 0.42;
 const NARROW_ROW_VISIBLE_HEIGHT_RATIO = 0.65;
+/** A single row is lowered and centered instead of showing less of its photos' width. */
+const MIN_VISIBLE_WIDTH_RATIO = 0.5;
+/** Two landscape photos become staggered squares in an area that is narrower than this. */
+const MAX_STAGGERED_ASPECT_RATIO = 1.7;
+
+interface MosaicOptions {
+  gap: number;
+  minHeight: number;
+}
 
 /** Photos of one orientation get equal frames, whatever their exact proportions. */
 function getNominalAspectRatio(photo: Size): number {
@@ -66,11 +75,14 @@ function layoutColumn(photos: Size[], column: Frame, gap: number): Frame[] {
   return splitFrame(column, 'rows', weights, gap);
 }
 
-function layoutSingleRow(photos: Size[], area: Size, gap: number): Frame[] {
-  const uncroppedWidth = sumValues(photos.map(getNominalAspectRatio)) * area.height;
+function layoutSingleRow(photos: Size[], area: Size, { gap, minHeight }: MosaicOptions): Frame[] {
+  const rowAspectRatio = sumValues(photos.map(getNominalAspectRatio));
+  const uncroppedWidth = rowAspectRatio * area.height;
   const fillsWidth = uncroppedWidth / area.width >= MIN_VISIBLE_HEIGHT_RATIO;
   const width = fillsWidth ? area.width : uncroppedWidth / NARROW_ROW_VISIBLE_HEIGHT_RATIO;
-  const row = { left: (area.width - width) / 2, top: 0, width, height: area.height };
+  const maxHeight = Math.max(minHeight, width / rowAspectRatio / MIN_VISIBLE_WIDTH_RATIO);
+  const height = Math.min(area.height, maxHeight);
+  const row = { left: (area.width - width) / 2, top: (area.height - height) / 2, width, height };
   return layoutRow(photos, row, gap);
 }
 
@@ -89,6 +101,38 @@ function layoutMosaic(
   );
 }
 
+/** Side by side or stacked, two landscape photos would each lose half of their content. */
+function isStaggeredPair(photos: Size[], area: Size): boolean {
+  return (
+    photos.length === 2 &&
+    photos.every((photo) => photo.width > photo.height) &&
+    getAspectRatio(area) < MAX_STAGGERED_ASPECT_RATIO
+  );
+}
+
+function layoutStaggeredPair(
+  area: Size,
+  gap: number
+): { photoFrames: Frame[]; ornamentFrames: Frame[] } {
+  const width = (area.width - gap) / 2;
+  const ornamentHeight = area.height - width - gap;
+  return {
+    photoFrames: [
+      { left: 0, top: 0, width, height: width },
+      { left: width + gap, top: ornamentHeight + gap, width, height: width },
+    ],
+    ornamentFrames: [
+      { left: 0, top: width + gap, width, height: ornamentHeight },
+      { left: width + gap, top: 0, width, height: ornamentHeight },
+    ],
+  };
+}
+
+/** Returns the frames that complete the mosaic of `photos` without holding one. */
+export function layoutCardOrnaments(photos: Size[], area: Size, { gap }: MosaicOptions): Frame[] {
+  return isStaggeredPair(photos, area) ? layoutStaggeredPair(area, gap).ornamentFrames : [];
+}
+
 function getCropPenalty(photo: Size, frame: Size): number {
   const ratio = getAspectRatio(photo) / getAspectRatio(frame);
   const croppedRatio = ratio < 1 ? (1 - ratio) * VERTICAL_CROP_PENALTY : 1 - 1 / ratio;
@@ -96,11 +140,10 @@ function getCropPenalty(photo: Size, frame: Size): number {
 }
 
 /** Returns a frame for each photo, in order, from the arrangement that crops the photos least. */
-export function layoutCardPhotos(
-  photos: Size[],
-  area: Size,
-  { gap, minHeight }: { gap: number; minHeight: number }
-): Frame[] {
+export function layoutCardPhotos(photos: Size[], area: Size, options: MosaicOptions): Frame[] {
+  const { gap, minHeight } = options;
+  if (isStaggeredPair(photos, area)) return layoutStaggeredPair(area, gap).photoFrames;
+
   const getTotalPenalty = (frames: Frame[]): number =>
     sumValues(frames.map((frame, index) => getCropPenalty(photos[index] ?? frame, frame)));
 
@@ -109,7 +152,7 @@ export function layoutCardPhotos(
     .filter((frames) => frames.every((frame) => frame.height >= minHeight))
     .reduce(
       (best, frames) => (getTotalPenalty(frames) < getTotalPenalty(best) ? frames : best),
-      layoutSingleRow(photos, area, gap)
+      layoutSingleRow(photos, area, options)
     );
 }
 

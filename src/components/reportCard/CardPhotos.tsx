@@ -1,10 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useCardMetrics } from './CardMetricsContext';
+import { PawTrail } from './PawTrail';
 
 import type { CardImage } from '@/domain/cardContent';
 import { MAX_PHOTO_GAP, MIN_PHOTO_HEIGHT } from '@/domain/cardLayout';
-import { getCoverCrop, layoutCardPhotos } from '@/domain/cardPhotoLayout';
+import { getCoverCrop, layoutCardOrnaments, layoutCardPhotos } from '@/domain/cardPhotoLayout';
 import type { Size } from '@/domain/geometry';
 
 interface CardPhotosProps {
@@ -16,14 +17,15 @@ interface CardPhotosProps {
 
 export function CardPhotos({ photos, area, onLoad, onError }: CardPhotosProps) {
   const { layout, unit } = useCardMetrics();
-  const frames = layoutCardPhotos(photos, area, {
+  const options = {
     gap: Math.min(MAX_PHOTO_GAP, layout.gap) * unit,
     minHeight: (MIN_PHOTO_HEIGHT * unit) / layout.zoom,
-  });
+  };
+  const frames = layoutCardPhotos(photos, area, options);
   const borderRadius = (layout.gap + 4) * unit;
 
   // Android captures on a software canvas, which needs the core Image, and without its fade-in.
-  return photos.map((photo, index) => {
+  const photoViews = photos.map((photo, index) => {
     const frame = frames[index];
     return (
       frame && (
@@ -39,6 +41,19 @@ export function CardPhotos({ photos, area, onLoad, onError }: CardPhotosProps) {
       )
     );
   });
+
+  return (
+    <>
+      {photoViews}
+      {layoutCardOrnaments(photos, area, options).map((frame) => (
+        <PawTrail
+          key={frame.left}
+          height={frame.height}
+          style={[styles.frame, frame, { borderRadius }]}
+        />
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
