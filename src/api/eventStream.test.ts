@@ -1,7 +1,7 @@
+import { createFakeWebSockets } from '@dev/fakes/api/fakeWebSockets';
+
 import { createEventStream } from './eventStream';
 import { REQUEST_TIMEOUT_MS } from './httpClient';
-
-import { createFakeWebSockets } from '@dev/fakes/api/fakeWebSockets';
 
 function openStream() {
   const webSockets = createFakeWebSockets();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CHANNEL_ICONS } from '@/components/client/channelIcons';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import type { JournalLink } from '@/domain/journal';
+import { preventLineBreaks } from '@/domain/text';
 import { toDeviceTime } from '@/domain/time';
 import type { Client } from '@/domain/types';
 import { useAccountMutation } from '@/hooks/useAccountMutation';
@@ -36,7 +37,7 @@ export function ShareLinkSheet({ link, client, ...sheetProps }: ShareLinkSheetPr
       {...sheetProps}
       title={t('journal.share')}
       subtitle={t('journal.shareSheet.subtitle', {
-        time: formatDateTime(toDeviceTime(expiresAt), locale),
+        time: preventLineBreaks(formatDateTime(toDeviceTime(expiresAt), locale)),
       })}
       actions={[
         {

@@ -5,7 +5,6 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Text, type TextTone } from '@/components/common/Text';
 import { SPACING } from '@/config/theme';
 import type { SyncState } from '@/domain/types';
-import { useJournalSyncStore } from '@/store/journalSyncStore';
 
 const APPEARANCES: Record<SyncState, { icon: IconName; tone: TextTone }> = {
   local: { icon: 'cloud-upload-outline', tone: 'warning' },
@@ -13,19 +12,8 @@ const APPEARANCES: Record<SyncState, { icon: IconName; tone: TextTone }> = {
   failed: { icon: 'alert-circle', tone: 'danger' },
 };
 
-interface VisitSyncBadgeProps {
-  stayId: string;
-  visitId: string;
-}
-
-/** Renders nothing unless the stay has an active link. */
-export function VisitSyncBadge({ stayId, visitId }: VisitSyncBadgeProps) {
+export function VisitSyncBadge({ syncState }: { syncState: SyncState }) {
   const { t } = useTranslation();
-  const syncState = useJournalSyncStore(
-    (statuses) => statuses[stayId]?.syncStatesByVisitId[visitId]
-  );
-  if (!syncState) return null;
-
   const { icon, tone } = APPEARANCES[syncState];
   return (
     <View style={styles.badge}>

@@ -15,6 +15,7 @@ import { RADII, SPACING } from '@/config/theme';
 import { getTaskKind } from '@/domain/tasks';
 import type { Visit, VisitDetails } from '@/domain/types';
 import { getVisitDate, getVisitEnd, getVisitStart } from '@/domain/visitTimes';
+import { useVisitSyncState } from '@/hooks/journal/useVisitSyncState';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
 import { formatClockTime, formatDate, formatTimeRange } from '@/i18n/formatters';
 import { useTheme } from '@/providers/ThemeProvider';
@@ -54,6 +55,7 @@ export const TimelineVisitCard = memo(function TimelineVisitCard({
     visit,
     photos: [coverPhoto],
   } = details;
+  const syncState = useVisitSyncState(visit.stayId, visit.id);
   const start = getVisitStart(visit);
   const end = getVisitEnd(visit);
   const times = end
@@ -67,6 +69,7 @@ export const TimelineVisitCard = memo(function TimelineVisitCard({
     formatDate(getVisitDate(visit), 'long', locale.language),
     times,
     ...[status, ...badges].map(({ label }) => label),
+    ...(syncState ? [t(`journal.visitStates.${syncState}`)] : []),
   ].join(', ');
 
   return (
@@ -112,7 +115,7 @@ export const TimelineVisitCard = memo(function TimelineVisitCard({
           </Text>
         </View>
       </View>
-      <VisitSyncBadge stayId={visit.stayId} visitId={visit.id} />
+      {syncState && <VisitSyncBadge syncState={syncState} />}
     </Card>
   );
 });

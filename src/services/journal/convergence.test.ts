@@ -1,4 +1,14 @@
-import fc from 'fast-check';
+import type { Fault } from '@dev/fakes/api/journalRoutes';
+import { createSignedInPhone, type SignedInPhone } from '@dev/testing/createSignedInPhone';
+import {
+  getSyncStatus,
+  seedJournalStay,
+  startWorker,
+  stopWorker,
+  type JournalStay,
+} from '@dev/testing/journalSetup';
+import { restartSession } from '@dev/testing/restartSession';
+import * as fc from 'fast-check';
 
 import { buildJournalContent } from './journalContent';
 import { syncJournals } from './journalWorker';
@@ -17,16 +27,6 @@ import { listPhotos } from '@/database/queries/photoQueries';
 import { findStay, updateStayRow } from '@/database/queries/stayQueries';
 import { LINK_GRACE_PERIOD_MS } from '@/domain/journal';
 import { getStayEndInstant } from '@/domain/stayStatus';
-import type { Fault } from '@dev/fakes/api/journalRoutes';
-import { createSignedInPhone, type SignedInPhone } from '@dev/testing/createSignedInPhone';
-import {
-  getSyncStatus,
-  seedJournalStay,
-  startWorker,
-  stopWorker,
-  type JournalStay,
-} from '@dev/testing/journalSetup';
-import { restartSession } from '@dev/testing/restartSession';
 
 interface SimulatedStay extends JournalStay {
   /** Null after a share without a result, which may or may not have created a link. */

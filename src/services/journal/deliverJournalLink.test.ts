@@ -1,8 +1,8 @@
-import { deliverJournalLink } from './deliverJournalLink';
-import { revokeJournal } from './revocationService';
-
 import type { ClientSeed } from '@dev/data/seedTypes';
 import { createSharedPhone, stopWorker } from '@dev/testing/journalSetup';
+
+import { deliverJournalLink } from './deliverJournalLink';
+import { revokeJournal } from './revocationService';
 
 async function createPhone(client: ClientSeed = {}) {
   const phone = await createSharedPhone({ client });

@@ -1,14 +1,3 @@
-import { syncJournals } from './journalWorker';
-import { shareJournal } from './shareService';
-import { deletePhoto } from '../photo/photoService';
-import { saveNote } from '../visit/noteService';
-import { deleteVisit } from '../visit/visitLogService';
-
-import { upsertClient } from '@/database/queries/clientQueries';
-import { upsertPet } from '@/database/queries/petQueries';
-import { listPhotos } from '@/database/queries/photoQueries';
-import { HOUR_MS } from '@/domain/time';
-import { importPhoto } from '@/services/photo/photoImportService';
 import { insertVisit } from '@dev/data/rowFactories';
 import {
   createSharedPhone,
@@ -21,6 +10,18 @@ import {
   type JournalPhone,
 } from '@dev/testing/journalSetup';
 import { listQueryPlanSteps } from '@dev/testing/listQueryPlanSteps';
+
+import { syncJournals } from './journalWorker';
+import { shareJournal } from './shareService';
+import { deletePhoto } from '../photo/photoService';
+import { saveNote } from '../visit/noteService';
+import { deleteVisit } from '../visit/visitLogService';
+
+import { upsertClient } from '@/database/queries/clientQueries';
+import { upsertPet } from '@/database/queries/petQueries';
+import { listPhotos } from '@/database/queries/photoQueries';
+import { HOUR_MS } from '@/domain/time';
+import { importPhoto } from '@/services/photo/photoImportService';
 
 afterEach(stopWorker);
 

@@ -1,13 +1,3 @@
-import { retryJournalSync, syncJournals } from './journalWorker';
-import { findActiveLink } from './linkService';
-import { revokeJournal } from './revocationService';
-import { shareJournal } from './shareService';
-import { refreshAccount } from '../account/accountService';
-import { endSession } from '../sessionService';
-import { endStay } from '../stay/stayService';
-
-import { updateStayRow } from '@/database/queries/stayQueries';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { deferResponse } from '@dev/testing/deferResponse';
 import {
   createSharedPhone,
@@ -21,6 +11,17 @@ import {
   syncNote,
   type JournalPhone,
 } from '@dev/testing/journalSetup';
+
+import { retryJournalSync, syncJournals } from './journalWorker';
+import { findActiveLink } from './linkService';
+import { revokeJournal } from './revocationService';
+import { shareJournal } from './shareService';
+import { refreshAccount } from '../account/accountService';
+import { endSession } from '../sessionService';
+import { endStay } from '../stay/stayService';
+
+import { updateStayRow } from '@/database/queries/stayQueries';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 async function shareAnotherStay(phone: JournalPhone) {
   const { stayId } = await seedJournalStay(phone);

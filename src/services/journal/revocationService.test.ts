@@ -1,11 +1,3 @@
-import { syncJournals } from './journalWorker';
-import { findActiveLink, refreshLinks } from './linkService';
-import { countPendingRevocations, revokeAllJournals, revokeJournal } from './revocationService';
-import { shareJournal } from './shareService';
-import { deleteClient } from '../client/clientDeletionService';
-import { deleteStay } from '../stay/stayService';
-
-import { deleteStayRow } from '@/database/queries/stayQueries';
 import { deferResponse } from '@dev/testing/deferResponse';
 import {
   CREATE_LINK_ROUTE,
@@ -18,6 +10,15 @@ import {
   type JournalPhone,
 } from '@dev/testing/journalSetup';
 import { restartSession } from '@dev/testing/restartSession';
+
+import { syncJournals } from './journalWorker';
+import { findActiveLink, refreshLinks } from './linkService';
+import { countPendingRevocations, revokeAllJournals, revokeJournal } from './revocationService';
+import { shareJournal } from './shareService';
+import { deleteClient } from '../client/clientDeletionService';
+import { deleteStay } from '../stay/stayService';
+
+import { deleteStayRow } from '@/database/queries/stayQueries';
 
 afterEach(stopWorker);
 

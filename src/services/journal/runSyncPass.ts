@@ -125,7 +125,6 @@ export async function runSyncPass(context: SyncContext): Promise<unknown[]> {
   for (const target of listRevocationTargets(scope)) {
     await attemptStep(context, errors, target, async () => {
       await sendRevocation(scope, target);
-      context.failedTargets.delete(target);
       listener.onLinkChange();
     });
   }
@@ -137,5 +136,6 @@ export async function runSyncPass(context: SyncContext): Promise<unknown[]> {
   publishSyncStatuses(context);
 
   await syncPhotos(context, errors);
+  context.failedTargets = new Set(errors.keys());
   return [...errors.values()];
 }

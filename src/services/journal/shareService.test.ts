@@ -1,10 +1,3 @@
-import { syncJournals } from './journalWorker';
-import { findActiveLink, refreshLinks } from './linkService';
-import { revokeJournal } from './revocationService';
-import { shareJournal } from './shareService';
-import { saveBusinessProfile } from '../account/profileService';
-
-import { HOUR_MS } from '@/domain/time';
 import {
   CREATE_LINK_ROUTE,
   createSharedPhone,
@@ -14,6 +7,16 @@ import {
   startWorker,
   stopWorker,
 } from '@dev/testing/journalSetup';
+
+import { syncJournals } from './journalWorker';
+import { findActiveLink, refreshLinks } from './linkService';
+import { revokeJournal } from './revocationService';
+import { shareJournal } from './shareService';
+import { saveBusinessProfile } from '../account/profileService';
+import { saveNote } from '../visit/noteService';
+
+import { updateLink } from '@/database/queries/journalQueries';
+import { HOUR_MS } from '@/domain/time';
 
 afterEach(stopWorker);
 
@@ -96,6 +99,18 @@ it('creates no link for a snapshot that the server refuses', async () => {
 
   expect(await shareJournal(scope, stayId)).toEqual({ status: 'rejected' });
   expect(journalServer.findLink(stayId)).toBeNull();
+});
+
+it('does not overtake a newer journal through repeated attempts', async () => {
+  const { scope, journalServer, stayId, visitId } = await createSharedPhone();
+  updateLink(scope.database, stayId, { revoked: true });
+  journalServer.snapshotsByStayId.get(stayId)!.revision = 2;
+  saveNote(scope, { visitId, note: 'First attempt' });
+  await shareJournal(scope, stayId);
+
+  saveNote(scope, { visitId, note: 'Second attempt' });
+
+  expect(await shareJournal(scope, stayId)).toEqual({ status: 'conflict' });
 });
 
 it('does not publish in the background after a failed share', async () => {

@@ -1,7 +1,3 @@
-import { syncJournals } from './journalWorker';
-import { shareJournal } from './shareService';
-import { resolveConflict } from './uploadService';
-
 import {
   createSharedPhone,
   createUnsharedPhone,
@@ -13,6 +9,10 @@ import {
   stopWorker,
   syncNote,
 } from '@dev/testing/journalSetup';
+
+import { syncJournals } from './journalWorker';
+import { shareJournal } from './shareService';
+import { resolveConflict } from './uploadService';
 
 afterEach(stopWorker);
 
