@@ -1,11 +1,13 @@
 import { countVisitsDueOn } from './staySchedule';
 import { getStayEndInstant, getStayStatus } from './stayStatus';
-import { HOUR_MS, toLocalDate } from './time';
+import { HOUR_MS, toLocalDate, toWallClockTime } from './time';
 import type { EpochMs, StayDetails, StayStatus, Visit } from './types';
+import { getVisitStart } from './visitTimes';
 
 /** How long an unsent card and an ended stay remain on Today. */
 export const REMINDER_DURATION_MS = 72 * HOUR_MS;
 export const UPCOMING_DAY_COUNT = 7;
+const MINUTES_PER_DAY = 24 * 60;
 
 export interface AgendaStay extends StayDetails {
   lastVisitStartedAt: EpochMs | null;
@@ -14,8 +16,8 @@ export interface AgendaStay extends StayDetails {
 export interface AgendaRecords {
   stays: AgendaStay[];
   visitsInProgress: Visit[];
-  /** Oldest first. */
-  visitsStartedToday: Visit[];
+  /** The visits of the last week, oldest first. */
+  recentVisits: Visit[];
   visitsWithUnsentCard: Visit[];
 }
 
@@ -26,6 +28,8 @@ export interface StayProgress extends AgendaStay {
   finishedVisits: Visit[];
   /** The visits scheduled for today, or those started today if there are more. */
   expectedVisitCount: number;
+  /** When the next visit of today is likely, in minutes since midnight. */
+  nextVisitMinutes: number;
 }
 
 export interface AgendaVisit extends StayDetails {
@@ -45,6 +49,18 @@ export interface Agenda {
   expectedVisitCount: number;
 }
 
+/** Takes the time of the corresponding visit on the stay's previous day of visits. */
+function estimateNextVisitMinutes(
+  stay: Stay,
+  stayVisits: Visit[],
+  isVisitedToday: boolean
+): number {
+  const correspondingVisit = stayVisits.at(-stay.visitsPerDay);
+  if (!correspondingVisit) return isVisitedToday ? MINUTES_PER_DAY : 0;
+  const { hours, minutes } = toWallClockTime(getVisitStart(correspondingVisit));
+  return hours * 60 + minutes;
+}
+
 function getStayProgress(
   agendaStay: AgendaStay,
   records: AgendaRecords,
@@ -52,14 +68,20 @@ function getStayProgress(
 ): StayProgress {
   const { stay, lastVisitStartedAt } = agendaStay;
   const status = getStayStatus(stay, lastVisitStartedAt !== null, currentTime);
-  const startedVisits = records.visitsStartedToday.filter((visit) => visit.stayId === stay.id);
-  const dueVisitCount = status === 'active' ? countVisitsDueOn(stay, toLocalDate(currentTime)) : 0;
+  const today = toLocalDate(currentTime);
+  const stayVisits = records.recentVisits.filter((visit) => visit.stayId === stay.id);
+  const startedVisits = stayVisits.filter((visit) => toLocalDate(visit.startedAt) >= today);
+  const dueVisitCount = status === 'active' ? countVisitsDueOn(stay, today) : 0;
   return {
     ...agendaStay,
     status,
     visitInProgress: records.visitsInProgress.find((visit) => visit.stayId === stay.id) ?? null,
     finishedVisits: startedVisits.filter((visit) => visit.status === 'finished'),
     expectedVisitCount: Math.max(dueVisitCount, startedVisits.length),
+    nextVisitMinutes:
+      startedVisits.length < dueVisitCount
+        ? estimateNextVisitMinutes(stay, stayVisits, startedVisits.length > 0)
+        : MINUTES_PER_DAY,
   };
 }
 
@@ -74,9 +96,9 @@ function selectSection(progress: StayProgress, currentTime: EpochMs): AgendaSect
   return progress.finishedVisits.length < progress.expectedVisitCount ? 'upNext' : 'done';
 }
 
-/** The least recently visited stay comes first, which repeats the order of the previous day. */
-function compareStays(first: AgendaStay, second: AgendaStay): number {
+function compareStays(first: StayProgress, second: StayProgress): number {
   return (
+    first.nextVisitMinutes - second.nextVisitMinutes ||
     (first.lastVisitStartedAt ?? 0) - (second.lastVisitStartedAt ?? 0) ||
     first.stay.startDate.localeCompare(second.stay.startDate) ||
     first.client.createdAt - second.client.createdAt

@@ -1,5 +1,5 @@
 import { seedClient } from '@dev/data/seedClient';
-import type { StaySeed } from '@dev/data/seedTypes';
+import type { StaySeed, VisitSeed } from '@dev/data/seedTypes';
 import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
 import { TEST_START_TIME } from '@dev/testing/createTestPhone';
 import { listQueryPlanSteps } from '@dev/testing/listQueryPlanSteps';
@@ -59,14 +59,42 @@ describe('sections', () => {
   ])('omits a stay that %s', async (_description, stay) => {
     expect((await readAgenda(stay)).sections).toEqual([]);
   });
+});
 
-  it('lists the least recently visited stay first', async () => {
-    const { sections } = await readAgenda(
-      { id: 'evening', dayOffsets: [-1, 1], visits: [{ start: [-1, 18, 0] }] },
-      { id: 'morning', dayOffsets: [-1, 1], visits: [{ start: [-1, 7, 0] }] }
-    );
+describe('order of the stays with a visit due', () => {
+  const createStay = (
+    id: string,
+    visitsPerDay: number,
+    ...starts: VisitSeed['start'][]
+  ): StaySeed => ({
+    id,
+    visitsPerDay,
+    dayOffsets: [-5, 1],
+    visits: starts.map((start) => ({ start })),
+  });
+  const noonWalk = createStay('noon', 1, [-4, 12, 0]);
 
-    expect(sections[0]?.stays.map(({ stay }) => stay.id)).toEqual(['morning', 'evening']);
+  it.each<[string, StaySeed, string[]]>([
+    [
+      'a morning visit precedes a noon walk',
+      createStay('cat', 2, [-1, 7, 0], [-1, 18, 0]),
+      ['cat', 'noon'],
+    ],
+    [
+      'an evening visit follows a noon walk',
+      createStay('cat', 2, [-1, 18, 0], [0, 7, 0]),
+      ['noon', 'cat'],
+    ],
+    ['the first visit of a stay comes first', createStay('cat', 2), ['cat', 'noon']],
+    [
+      'the second visit of a first day comes last',
+      createStay('cat', 2, [0, 7, 0]),
+      ['noon', 'cat'],
+    ],
+  ])('%s', async (_name, stay, expectedIds) => {
+    const { sections } = await readAgenda(noonWalk, stay);
+
+    expect(sections[0]?.stays.map((progress) => progress.stay.id)).toEqual(expectedIds);
   });
 });
 

@@ -9,6 +9,8 @@ import { REMINDER_DURATION_MS, UPCOMING_DAY_COUNT, type AgendaRecords } from '@/
 import { addLocalDays, toInstant, toLocalDate } from '@/domain/time';
 import type { AccountScope } from '@/services/accountScope';
 
+const RECENT_DAY_COUNT = 7;
+
 interface TodayRecords extends AgendaRecords {
   /** At most two: the empty state distinguishes only none, one and several clients. */
   firstClientIds: string[];
@@ -26,9 +28,9 @@ export function readTodayRecords({ database, clock }: AccountScope): TodayRecord
   return {
     visitsInProgress,
     visitsWithUnsentCard,
-    visitsStartedToday: listVisitsStartedSince(
+    recentVisits: listVisitsStartedSince(
       database,
-      toInstant({ date: today, hours: 0, minutes: 0 })
+      toInstant({ date: addLocalDays(today, -RECENT_DAY_COUNT), hours: 0, minutes: 0 })
     ),
     stays: listAgendaStays(database, {
       minScheduledEndAt: reminderCutoff,
