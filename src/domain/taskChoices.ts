@@ -1,5 +1,5 @@
 import { createCustomTask, getTaskKind, TASK_CODES, type TaskCode, type TaskKind } from './tasks';
-import { countCharacters, normalizeLine } from './text';
+import { countCharacters, normalizeLine, toSearchKey } from './text';
 import type { Species } from './types';
 
 import { MAX_CUSTOM_TASK_LENGTH } from '@/config/limits';
@@ -82,8 +82,6 @@ export function parseTaskLabel(
   if (label === '') return { status: 'blank' };
   if (countCharacters(label) > MAX_CUSTOM_TASK_LENGTH) return { status: 'too_long' };
 
-  const knownTask = knownTasks.find(
-    (task) => label.localeCompare(getLabel(task), 'en', { sensitivity: 'base' }) === 0
-  );
+  const knownTask = knownTasks.find((task) => toSearchKey(getLabel(task)) === toSearchKey(label));
   return { status: 'valid', task: knownTask ?? createCustomTask(label) };
 }

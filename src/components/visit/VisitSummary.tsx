@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/common/Banner';
+import { OverdueVisitBanner } from './OverdueVisitBanner';
+
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/config/theme';
@@ -52,7 +52,6 @@ function SummaryItem({ icon, text }: { icon: IconName; text: string }) {
 
 export function VisitSummary({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const locale = useInterfaceLocale();
   const currentTime = useCurrentTime();
   const isFindingLocation = useIsCapturingLocation(visit.id) && visit.status === 'in_progress';
@@ -67,18 +66,7 @@ export function VisitSummary({ visit }: { visit: Visit }) {
           <SummaryItem icon="create" text={t('visit.manualTimes')} />
         )}
       </View>
-      {isVisitOverdue(visit, currentTime) && (
-        <Banner
-          tone="warning"
-          icon="alarm"
-          message={t('visit.overdue.message')}
-          action={{
-            label: t('visit.overdue.action'),
-            onPress: () =>
-              navigation.navigate('VisitTimes', { stayId: visit.stayId, visitId: visit.id }),
-          }}
-        />
-      )}
+      {isVisitOverdue(visit, currentTime) && <OverdueVisitBanner visit={visit} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { insertVisit } from '@dev/data/rowFactories';
 import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
-import { sql } from 'drizzle-orm';
-import initSqlJs from 'sql.js/dist/sql-wasm.js';
+import { listQueryPlanSteps } from '@dev/testing/listQueryPlanSteps';
 
 import { findLastGivenTime, listVisitMedications } from './medicationRecordQueries';
 import {
@@ -13,8 +12,6 @@ import {
 
 import type { Visit } from '@/domain/types';
 import type { Database } from '@/platform/databaseDriver';
-
-afterEach(() => jest.restoreAllMocks());
 
 it('rejects a second visit in progress in one stay', async () => {
   const { scope, stayId } = await createPhoneWithVisit();
@@ -34,10 +31,9 @@ it.each<[string, (database: Database, visit: Visit) => unknown]>([
   ],
 ])('query %# reads through the index %s', async (indexName, runQuery) => {
   const { scope, readDetails } = await createPhoneWithVisit();
-  const prepare = jest.spyOn((await initSqlJs()).Database.prototype, 'prepare');
+  const { visit } = readDetails();
 
-  runQuery(scope.database, readDetails().visit);
+  const steps = await listQueryPlanSteps(() => runQuery(scope.database, visit));
 
-  const plan = scope.database.values(sql.raw(`EXPLAIN QUERY PLAN ${prepare.mock.lastCall![0]}`));
-  expect(plan.join('\n')).toContain(`INDEX ${indexName}`);
+  expect(steps.join('\n')).toContain(`INDEX ${indexName}`);
 });

@@ -1,14 +1,13 @@
+import type { MemoryPhotoPicker } from '@dev/fakes/memoryImages';
+import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
 import { renderHook, screen, waitFor } from '@testing-library/react-native';
 
 import { useImagePicker } from './useImagePicker';
 
-import '@/i18n/i18n';
+import { i18n } from '@/i18n/i18n';
 import type { TemporaryImage } from '@/platform/imageProcessor';
 import { DependenciesContext } from '@/providers/DependenciesContext';
 import { SessionProviders } from '@/providers/SessionProviders';
-
-import type { MemoryPhotoPicker } from '@dev/fakes/memoryImages';
-import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
 
 async function pickImage(selection: MemoryPhotoPicker['selection']) {
   const phone = await createSignedInPhone();
@@ -43,5 +42,5 @@ it('resolves to null after a cancellation', async () => {
 
 it('explains an unreadable file', async () => {
   expect(await pickImage(['unreadable'])).toBeNull();
-  expect(screen.getByText(/Couldn’t read 1 photo/)).toBeOnTheScreen();
+  expect(screen.getByText(i18n.t('photos.unreadable', { count: 1 }))).toBeOnTheScreen();
 });

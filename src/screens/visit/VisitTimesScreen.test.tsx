@@ -1,13 +1,9 @@
 import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 import { launchApp } from '@dev/testing/launchApp';
 import { openVisitLog } from '@dev/testing/openVisitLog';
+import { pickDateTime } from '@dev/testing/pickDateTime';
 import { pressButton } from '@dev/testing/pressButton';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-async function pickValue(fieldName: RegExp, dateTime: string) {
-  await pressButton(fieldName);
-  await act(async () => fireEvent.changeText(screen.getByLabelText('System picker'), dateTime));
-}
+import { screen } from '@testing-library/react-native';
 
 describe('a past visit', () => {
   beforeEach(async () => {
@@ -16,8 +12,8 @@ describe('a past visit', () => {
   });
 
   it('opens its log, with an end that followed the start across midnight', async () => {
-    await pickValue(/^Start date/, '2027-01-11T12:00');
-    await pickValue(/^Start time/, '2027-01-11T23:45');
+    await pickDateTime(/^Start date/, '2027-01-11T12:00');
+    await pickDateTime(/^Start time/, '2027-01-11T23:45');
 
     await pressButton('Add visit');
 
@@ -27,15 +23,15 @@ describe('a past visit', () => {
   });
 
   it('keeps an entered end when the start changes', async () => {
-    await pickValue(/^End time/, '2027-01-12T09:00');
+    await pickDateTime(/^End time/, '2027-01-12T09:00');
 
-    await pickValue(/^Start time/, '2027-01-12T08:15');
+    await pickDateTime(/^Start time/, '2027-01-12T08:15');
 
     expect(screen.getByText('Duration: 45 min')).toBeOnTheScreen();
   });
 
   it('names the dates of the stay for a date outside it, and keeps the entry', async () => {
-    await pickValue(/^Start date/, '2027-01-09T12:00');
+    await pickDateTime(/^Start date/, '2027-01-09T12:00');
 
     await pressButton('Add visit');
 
@@ -44,7 +40,7 @@ describe('a past visit', () => {
   });
 
   it('asks before leaving with changes', async () => {
-    await pickValue(/^Start time/, '2027-01-12T08:15');
+    await pickDateTime(/^Start time/, '2027-01-12T08:15');
 
     await pressButton('Back');
 
@@ -64,7 +60,7 @@ describe('a forgotten Finish', () => {
   });
 
   it('is replaced by Card Preview, together with the log', async () => {
-    await pickValue(/^End time/, '2027-01-11T18:40');
+    await pickDateTime(/^End time/, '2027-01-11T18:40');
 
     await pressButton('Finish visit');
 

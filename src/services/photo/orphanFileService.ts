@@ -5,17 +5,21 @@ import type { AccountScope } from '@/services/accountScope';
 // A file and its row cannot change in one transaction. Its path is listed in `orphan_files` for as
 // long as the file may exist without the row, so that the next launch can complete the cleanup.
 
+/** Each batch is one commit. A deleted stay can have thousands of files. */
+const DELETION_BATCH_SIZE = 200;
+
 /** Never rejects: after a failure, `paths` stay listed for the next launch. */
 export async function deleteOrphanFiles(
   { database, fileStorage }: AccountScope,
   paths: RelativePath[]
 ): Promise<void> {
-  for (const path of paths) {
+  for (let index = 0; index < paths.length; index += DELETION_BATCH_SIZE) {
+    const batch = paths.slice(index, index + DELETION_BATCH_SIZE);
     try {
-      await fileStorage.deleteFile(path);
-      deleteOrphanFileRows(database, [path]);
+      await Promise.all(batch.map((path) => fileStorage.deleteFile(path)));
+      deleteOrphanFileRows(database, batch);
     } catch (error) {
-      console.warn('Deleting an orphan file failed', error);
+      console.warn('Deleting orphan files failed', error);
     }
   }
 }
