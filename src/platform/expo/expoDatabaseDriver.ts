@@ -1,7 +1,26 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { DatabaseDriver } from '@/platform/databaseDriver';
+
+/**
+ * Drizzle prepares a statement for each query and never finalizes it, and garbage collection frees
+ * only the JavaScript wrapper. Reuse limits the native memory to one statement for each SQL text.
+ */
+function cachePreparedStatements(connection: SQLiteDatabase): void {
+  const statementsBySource = new Map<string, SQLiteStatement>();
+  const prepareStatement = connection.prepareSync.bind(connection);
+  connection.prepareSync = (source) => {
+    const statement = statementsBySource.get(source) ?? prepareStatement(source);
+    statementsBySource.set(source, statement);
+    return statement;
+  };
+}
 
 async function openConnection(name: string): Promise<SQLiteDatabase> {
   const connection = await openDatabaseAsync(name);
@@ -13,6 +32,7 @@ async function openConnection(name: string): Promise<SQLiteDatabase> {
     await connection.closeAsync();
     throw error;
   }
+  cachePreparedStatements(connection);
   return connection;
 }
 
