@@ -19,6 +19,7 @@ import { expoPhotoPicker } from '@/platform/expo/expoPhotoPicker';
 import { expoSecureStorage } from '@/platform/expo/expoSecureStorage';
 import { expoShareSheet } from '@/platform/expo/expoShareSheet';
 import { expoSmsComposer } from '@/platform/expo/expoSmsComposer';
+import { expoSystemAppearance } from '@/platform/expo/expoSystemAppearance';
 import { expoUrlOpener } from '@/platform/expo/expoUrlOpener';
 import type { AppDependencies } from '@/services/dependencies';
 
@@ -54,6 +55,7 @@ export function createExpoDependencies({
     networkMonitor: expoNetworkMonitor,
     clock: { getCurrentTime: () => Date.now() },
     deviceLocale: expoDeviceLocale,
+    systemAppearance: expoSystemAppearance,
     haptics: expoHaptics,
     cryptography: expoCryptography,
   };

@@ -68,6 +68,7 @@ export async function createBrowserDependencies(device: DeviceState): Promise<Ap
     networkMonitor: createFakeNetworkMonitor(device),
     clock,
     deviceLocale,
+    systemAppearance: { setColorScheme() {} },
     haptics: { playLightImpact: () => device.recordEvent({ type: 'haptic_played' }) },
     cryptography,
   };

@@ -93,6 +93,7 @@ export function createTestPhone(accountOverrides: Partial<Account> = {}) {
     networkMonitor: createFakeNetworkMonitor(device),
     clock,
     deviceLocale,
+    systemAppearance: { setColorScheme() {} },
     haptics: { playLightImpact: () => device.recordEvent({ type: 'haptic_played' }) },
     cryptography: {
       createUuid: randomUUID,

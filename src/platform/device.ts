@@ -17,6 +17,11 @@ export interface DeviceLocale {
   uses24HourClock(): boolean;
 }
 
+export interface SystemAppearance {
+  /** Applies to what the system draws in the app: dialogs, pickers, menus and the share sheet. */
+  setColorScheme(colorScheme: 'light' | 'dark' | 'system'): void;
+}
+
 export interface Haptics {
   playLightImpact(): void;
 }

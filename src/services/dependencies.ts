@@ -4,7 +4,14 @@ import type { Billing } from '@/platform/billing';
 import type { CardCapture } from '@/platform/cardCapture';
 import type { DatabaseDriver } from '@/platform/databaseDriver';
 import type { DatePicker } from '@/platform/datePicker';
-import type { Clock, Cryptography, DeviceLocale, Haptics, NetworkMonitor } from '@/platform/device';
+import type {
+  Clock,
+  Cryptography,
+  DeviceLocale,
+  Haptics,
+  NetworkMonitor,
+  SystemAppearance,
+} from '@/platform/device';
 import type { FileStorage } from '@/platform/fileStorage';
 import type { ImageProcessor } from '@/platform/imageProcessor';
 import type { KeyValueStorage } from '@/platform/keyValueStorage';
@@ -43,6 +50,7 @@ export interface AppDependencies {
   networkMonitor: NetworkMonitor;
   clock: Clock;
   deviceLocale: DeviceLocale;
+  systemAppearance: SystemAppearance;
   haptics: Haptics;
   cryptography: Cryptography;
 }

@@ -6,10 +6,11 @@ import { usePreferenceStore, type Preferences } from '@/store/preferenceStore';
 const PREFERENCES_KEY = 'preferences';
 
 async function applyPreferences(
-  { deviceLocale }: AppDependencies,
+  { deviceLocale, systemAppearance }: AppDependencies,
   preferences: Preferences
 ): Promise<void> {
   usePreferenceStore.setState(preferences);
+  systemAppearance.setColorScheme(preferences.appearance);
   await i18n.changeLanguage(
     selectLanguage([preferences.language, ...deviceLocale.getLanguageCodes()])
   );
