@@ -51,7 +51,6 @@ export function CodeField({ code, onChangeText, onSubmit, ...fieldProps }: CodeF
           autoFocus
           autoComplete="one-time-code"
           inputMode="numeric"
-          caretHidden
           style={styles.input}
         />
       </View>
@@ -69,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.photo,
     borderWidth: BORDER_WIDTH,
   },
-  // iOS sends no touch to a view whose opacity is below 0.01.
+  // iOS sends no touch to a view whose opacity is below 0.01. The opacity also hides the caret,
+  // because `caretHidden` would disable the Paste menu.
   input: { position: 'absolute', inset: 0, opacity: 0.02, color: FIXED_COLORS.transparent },
 });

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -29,7 +30,9 @@ export function TextInput({
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
-      selectionColor={colors.accentFill}
+      // Android draws this color opaque behind the text; iOS makes it translucent.
+      selectionColor={Platform.OS === 'android' ? colors.tintedBorder : colors.accentFill}
+      selectionHandleColor={colors.accentFill}
       cursorColor={colors.accentText}
       style={[styles.input, multiline && styles.multiline, { color: colors.text }, style]}
       {...inputProps}

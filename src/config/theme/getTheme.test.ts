@@ -58,6 +58,10 @@ describe.each(ACCENT_COLORS)('contrast with the %s accent', (accentColor) => {
       expect(pairs).toEqual([]);
     });
 
+    it('is sufficient on the highlight of selected text', () => {
+      expect(findLowContrastPairs([colors.text], [colors.tintedBorder])).toEqual([]);
+    });
+
     it('is sufficient on the accent fill', () => {
       expect(findLowContrastPairs([colors.onAccentFill], [colors.accentFill])).toEqual([]);
     });
