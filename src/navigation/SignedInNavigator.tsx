@@ -51,7 +51,12 @@ export function SignedInNavigator() {
           {/* A native modal would cover the app's dialogs and toasts. */}
           <Stack.Group screenOptions={{ animation: 'fade' }}>
             <Stack.Screen name="CardPreview" component={CardPreviewScreen} />
-            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              // From iOS 26, dragging a zoomed photo to the right would start a swipe back.
+              options={{ fullScreenGestureEnabled: false }}
+            />
           </Stack.Group>
         </>
       )}
