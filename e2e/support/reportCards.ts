@@ -45,8 +45,8 @@ export async function openSeededStay(
   const stayLink = phone.page.getByRole('button', { name: t('today.openStay', { pets: '' }) });
   await stayLink.waitFor();
   // Today shows the monogram until the logo is downloaded.
-  if (logo)
-    await expect(phone.getText(new RegExp(`^${getMonogram(profile.businessName)}$`))).toBeHidden();
+  const monogram = phone.page.getByText(getMonogram(profile.businessName), { exact: true });
+  await expect(monogram).toHaveCount(logo ? 0 : 1);
   await stayLink.click();
 }
 

@@ -71,6 +71,13 @@ it('staggers two landscape photos as squares', () => {
   ]);
 });
 
+it('stacks two landscape photos in a tall area', () => {
+  expect(layoutCardPhotos([LANDSCAPE, LANDSCAPE], { width: 328, height: 300 }, OPTIONS)).toEqual([
+    { left: 0, top: 0, width: 259, height: 148 },
+    { left: 69, top: 152, width: 259, height: 148 },
+  ]);
+});
+
 it('narrows a lone portrait photo in a low area', () => {
   const [frame] = layoutCardPhotos([PORTRAIT], { width: 340, height: 100 }, OPTIONS);
 

@@ -1,4 +1,5 @@
 import { getAspectRatio, type Frame, type Size } from './geometry';
+import { layoutStaggeredPair } from './staggeredPair';
 import { sumValues } from './sumValues';
 
 /** A track is a row or a column: its number of photos, and its share of the area. */
@@ -34,8 +35,6 @@ const MIN_VISIBLE_HEIGHT_RATIO = 0.42;
 const NARROW_ROW_VISIBLE_HEIGHT_RATIO = 0.65;
 /** A single row is lowered and centered instead of showing less of its photos' width. */
 const MIN_VISIBLE_WIDTH_RATIO = 0.5;
-/** Two landscape photos become staggered squares in an area that is narrower than this. */
-const MAX_STAGGERED_ASPECT_RATIO = 1.7;
 
 interface MosaicOptions {
   gap: number;
@@ -101,38 +100,6 @@ function layoutMosaic(
   );
 }
 
-/** Side by side or stacked, two landscape photos would each lose half of their content. */
-function isStaggeredPair(photos: Size[], area: Size): boolean {
-  return (
-    photos.length === 2 &&
-    photos.every((photo) => photo.width > photo.height) &&
-    getAspectRatio(area) < MAX_STAGGERED_ASPECT_RATIO
-  );
-}
-
-function layoutStaggeredPair(
-  area: Size,
-  gap: number
-): { photoFrames: Frame[]; ornamentFrames: Frame[] } {
-  const width = (area.width - gap) / 2;
-  const ornamentHeight = area.height - width - gap;
-  return {
-    photoFrames: [
-      { left: 0, top: 0, width, height: width },
-      { left: width + gap, top: ornamentHeight + gap, width, height: width },
-    ],
-    ornamentFrames: [
-      { left: 0, top: width + gap, width, height: ornamentHeight },
-      { left: width + gap, top: 0, width, height: ornamentHeight },
-    ],
-  };
-}
-
-/** Returns the frames that complete the mosaic of `photos` without holding one. */
-export function layoutCardOrnaments(photos: Size[], area: Size, { gap }: MosaicOptions): Frame[] {
-  return isStaggeredPair(photos, area) ? layoutStaggeredPair(area, gap).ornamentFrames : [];
-}
-
 function getCropPenalty(photo: Size, frame: Size): number {
   const ratio = getAspectRatio(photo) / getAspectRatio(frame);
   const croppedRatio = ratio < 1 ? (1 - ratio) * VERTICAL_CROP_PENALTY : 1 - 1 / ratio;
@@ -142,7 +109,8 @@ function getCropPenalty(photo: Size, frame: Size): number {
 /** Returns a frame for each photo, in order, from the arrangement that crops the photos least. */
 export function layoutCardPhotos(photos: Size[], area: Size, options: MosaicOptions): Frame[] {
   const { gap, minHeight } = options;
-  if (isStaggeredPair(photos, area)) return layoutStaggeredPair(area, gap).photoFrames;
+  const staggeredPair = layoutStaggeredPair(photos, area, gap);
+  if (staggeredPair) return staggeredPair.photoFrames;
 
   const getTotalPenalty = (frames: Frame[]): number =>
     sumValues(frames.map((frame, index) => getCropPenalty(photos[index] ?? frame, frame)));

@@ -12,7 +12,7 @@ import type { Channel, Client, Visit } from '@/domain/types';
 import type { CardDelivery } from '@/hooks/reportCard/useCardDelivery';
 import type { ScreenProps } from '@/navigation/routes';
 
-const MAX_BUTTON_NAME_LENGTH = 20;
+const MAX_BUTTON_NAME_LENGTH = 16;
 const CHANNEL_ICONS: Record<Channel, IconName> = {
   sms: 'chatbubble-outline',
   whatsapp: 'logo-whatsapp',

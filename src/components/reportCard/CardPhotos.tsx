@@ -5,8 +5,9 @@ import { PawTrail } from './PawTrail';
 
 import type { CardImage } from '@/domain/cardContent';
 import { MAX_PHOTO_GAP, MIN_PHOTO_HEIGHT } from '@/domain/cardLayout';
-import { getCoverCrop, layoutCardOrnaments, layoutCardPhotos } from '@/domain/cardPhotoLayout';
+import { getCoverCrop, layoutCardPhotos } from '@/domain/cardPhotoLayout';
 import type { Size } from '@/domain/geometry';
+import { layoutStaggeredPair } from '@/domain/staggeredPair';
 
 interface CardPhotosProps {
   photos: CardImage[];
@@ -45,12 +46,8 @@ export function CardPhotos({ photos, area, onLoad, onError }: CardPhotosProps) {
   return (
     <>
       {photoViews}
-      {layoutCardOrnaments(photos, area, options).map((frame) => (
-        <PawTrail
-          key={frame.left}
-          height={frame.height}
-          style={[styles.frame, frame, { borderRadius }]}
-        />
+      {layoutStaggeredPair(photos, area, options.gap)?.ornamentFrames.map((frame) => (
+        <PawTrail key={frame.left} bounds={frame} style={[styles.frame, frame, { borderRadius }]} />
       ))}
     </>
   );
