@@ -33,10 +33,14 @@ const test = baseTest.extend<{ openStay: OpenStay }>({
     }),
 });
 
-async function shareJournal(phone: Phone, t: TFunction): Promise<string> {
-  const url = await copyJournalLink(phone, t);
+function getYearlyPlan(remainingMs: number) {
+  const planExpiresAt = new Date(Date.now() + remainingMs).toISOString();
+  return { plan: 'pro_yearly', planExpiresAt } as const;
+}
+
+async function shareJournal(phone: Phone, t: TFunction): Promise<void> {
+  await copyJournalLink(phone, t);
   await expect(phone.getText(t('journal.shareSheet.copied'))).toBeHidden();
-  return url;
 }
 
 test('sharing and revoking', async ({ phone, page, t, openStay, saveScreenshot }) => {
@@ -119,12 +123,7 @@ test('failures', async ({ phone, t, openStay, saveScreenshot }) => {
 });
 
 test('the end of Pro', async ({ phone, page, t, openStay, saveScreenshot }) => {
-  const getPlan = (remainingMs: number) =>
-    ({
-      plan: 'pro_yearly',
-      planExpiresAt: new Date(Date.now() + remainingMs).toISOString(),
-    }) as const;
-  await openStay(getPlan(24 * HOUR_MS));
+  await openStay(getYearlyPlan(24 * HOUR_MS));
   await shareJournal(phone, t);
   await page.route(/\/(account|auth\/refresh)$/, async (route) => {
     const response = await route.fetch();
@@ -135,7 +134,7 @@ test('the end of Pro', async ({ phone, page, t, openStay, saveScreenshot }) => {
   await expect(phone.getButton(t('billing.manageSubscription'))).toBeVisible();
   await saveScreenshot('sync-today-plan-ending');
 
-  await phone.saveServerAccount(getPlan(-HOUR_MS));
+  await phone.saveServerAccount(getYearlyPlan(-HOUR_MS));
   await phone.launchApp();
   await expect(phone.getButton(t('journal.renewPro'))).toBeVisible();
   await saveScreenshot('sync-today-paused');
@@ -158,6 +157,11 @@ test('the end of Pro', async ({ phone, page, t, openStay, saveScreenshot }) => {
 test('the Free plan', async ({ openStay, saveScreenshot }) => {
   await openStay({ plan: 'free' });
   await saveScreenshot('sharing-locked');
+});
+
+test('an expired plan', async ({ openStay, saveScreenshot }) => {
+  await openStay(getYearlyPlan(-HOUR_MS));
+  await saveScreenshot('sharing-pro-expired');
 });
 
 test('an old stay', async ({ openStay, saveScreenshot }) => {

@@ -27,12 +27,11 @@ const STATE_ICONS: Record<JournalState, { name: IconName; tone: TextTone }> = {
 
 interface JournalHeaderProps {
   state: JournalState;
-  isLocked: boolean;
   lastViewedAt: EpochMs | null;
   currentTime: EpochMs;
 }
 
-export function JournalHeader({ state, isLocked, lastViewedAt, currentTime }: JournalHeaderProps) {
+export function JournalHeader({ state, lastViewedAt, currentTime }: JournalHeaderProps) {
   const { t } = useTranslation();
   const locale = useInterfaceLocale();
 
@@ -51,7 +50,9 @@ export function JournalHeader({ state, isLocked, lastViewedAt, currentTime }: Jo
           {t(`journal.states.${state}.title`)}
         </Text>
       </View>
-      {isLocked && <Badge icon="ribbon" label={t('journal.proBadge')} />}
+      {(state === 'locked' || state === 'proExpired') && (
+        <Badge icon="ribbon" label={t('journal.proBadge')} />
+      )}
       {(state === 'live' || state === 'paused') && (
         <Text variant="caption" tone="secondary">
           {formatLastView()}

@@ -33,7 +33,7 @@ export function JournalPanel({ stayId, exportButton }: JournalPanelProps) {
   const { t } = useTranslation();
   const locale = useInterfaceLocale();
   const currentTime = useCurrentTime();
-  const { status: planStatus } = usePlan();
+  const { status: planStatus, isPro } = usePlan();
   const journal = useJournalQuery(['stay', stayId], (scope) => readStayJournal(scope, stayId));
   const isPaused = useJournalSyncStore((statuses) => statuses[stayId]?.phase === 'paused');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -43,7 +43,6 @@ export function JournalPanel({ stayId, exportButton }: JournalPanelProps) {
 
   const { stay, client, link } = journal;
   const state = getJournalState(journal, { planStatus, isSharing, isPaused }, currentTime);
-  const isLocked = state === 'locked' || state === 'proExpired';
   const isRevocable = state === 'live' || state === 'paused' || state === 'unconfirmed';
   const expiryLabel = link ? formatDateTime(toDeviceTime(link.expiresAt), locale) : '';
 
@@ -51,7 +50,6 @@ export function JournalPanel({ stayId, exportButton }: JournalPanelProps) {
     <Card style={styles.card}>
       <JournalHeader
         state={state}
-        isLocked={isLocked}
         lastViewedAt={link?.lastViewedAt ?? null}
         currentTime={currentTime}
       />
@@ -61,9 +59,9 @@ export function JournalPanel({ stayId, exportButton }: JournalPanelProps) {
       <View style={styles.buttons}>
         {canCreateLink(stay, currentTime) && (
           <Button
-            variant={isLocked ? 'neutral' : 'soft'}
+            variant={isPro ? 'soft' : 'neutral'}
             size="compact"
-            icon={isLocked ? 'lock-closed' : 'link'}
+            icon={isPro ? 'link' : 'lock-closed'}
             label={t('journal.share')}
             onPress={startShare}
             style={styles.button}

@@ -71,7 +71,7 @@ const ACTIONS = {
   shareJournal(simulation, stay) {
     stay.isLinkExpected ||= null;
     const share = shareJournal(simulation.scope, stay.stayId).then(({ status }) => {
-      if (status === 'shared') stay.isLinkExpected = true;
+      if (status === 'shared') stay.isLinkExpected ??= true;
     });
     runInBackground(simulation, share);
   },

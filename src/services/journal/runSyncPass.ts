@@ -4,6 +4,7 @@ import { listRevocationTargets, sendRevocation } from './revocationService';
 import { runJournalTask } from './runJournalTask';
 import {
   isWorkerActive,
+  listOutdatedContents,
   publishSyncStatus,
   publishSyncStatuses,
   refreshContents,
@@ -99,9 +100,14 @@ async function syncNextPhoto(
 }
 
 /** Stops as soon as another pass is requested, since its revocations and snapshots go first. */
-async function syncPhotos(context: SyncContext, errors: ErrorsByTarget): Promise<void> {
+async function syncPhotos(
+  context: SyncContext,
+  errors: ErrorsByTarget,
+  contents: JournalContent[]
+): Promise<void> {
   let hasFailedPhoto = false;
-  for (const [stayId, content] of context.contentsByStayId) {
+  for (const content of contents) {
+    const { stayId } = content;
     while (!errors.has(stayId) && !context.isPassRequested) {
       const status = await attemptStep(context, errors, stayId, () =>
         syncNextPhoto(context, content)
@@ -121,6 +127,7 @@ export async function runSyncPass(context: SyncContext): Promise<unknown[]> {
   updatePause(context);
   await refreshContents(context);
   publishSyncStatuses(context);
+  const contents = listOutdatedContents(context);
 
   for (const target of listRevocationTargets(scope)) {
     await attemptStep(context, errors, target, async () => {
@@ -128,14 +135,14 @@ export async function runSyncPass(context: SyncContext): Promise<unknown[]> {
       listener.onLinkChange();
     });
   }
-  for (const [stayId, content] of context.contentsByStayId) {
+  for (const content of contents) {
+    const { stayId } = content;
     await attemptStep(context, errors, stayId, () => syncSnapshot(context, content));
     await attemptStep(context, errors, stayId, () => syncStayEnd(context, stayId));
+    listener.onLinkChange();
   }
-  listener.onLinkChange();
-  publishSyncStatuses(context);
+  await syncPhotos(context, errors, contents);
 
-  await syncPhotos(context, errors);
   context.failedTargets = new Set(errors.keys());
   return [...errors.values()];
 }

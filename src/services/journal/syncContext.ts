@@ -8,7 +8,7 @@ import { findJournal, listActiveLinks } from '@/database/queries/journalQueries'
 import { getSitter } from '@/database/queries/sitterQueries';
 import { deriveSyncStatus, type JournalSyncStatus } from '@/domain/journalSyncStatus';
 import { hasProAccess } from '@/domain/planRules';
-import { replaceSyncStatuses, setSyncStatus } from '@/store/journalSyncStore';
+import { replaceSyncStatuses, setSyncStatus, useJournalSyncStore } from '@/store/journalSyncStore';
 import { isActiveScope } from '@/store/sessionStore';
 
 export interface SyncListener {
@@ -86,5 +86,13 @@ export function publishSyncStatuses(context: SyncContext): void {
   const stayIds = [...context.contentsByStayId.keys()];
   replaceSyncStatuses(
     Object.fromEntries(stayIds.map((stayId) => [stayId, readSyncStatus(context, stayId)]))
+  );
+}
+
+/** Returns the contents whose published status is not `upToDate`. */
+export function listOutdatedContents({ contentsByStayId }: SyncContext): JournalContent[] {
+  const statuses = useJournalSyncStore.getState();
+  return [...contentsByStayId.values()].filter(
+    ({ stayId }) => statuses[stayId]?.phase !== 'upToDate'
   );
 }
