@@ -78,7 +78,7 @@ def test_page_is_compressed(api_client, stay):
 def test_assets_of_the_page_are_served(api_client, stay):
     paths = re.findall(r'"(/(?:assets|static)/[^"]+)"', api_client.get(stay.share_journal()).text)
 
-    assert [api_client.get(path).status_code for path in paths] == [200, 200, 200]
+    assert {api_client.get(path).status_code for path in paths} == {200}
 
 
 def test_revoked_link_shows_a_page_in_the_latest_language_of_the_client(api_client, stay):

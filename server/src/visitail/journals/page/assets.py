@@ -22,7 +22,7 @@ def _compute_assets_version() -> str:
 
 
 def _build_stylesheet() -> str:
-    """Embed the font: text then never renders in a fallback font, whose swap shifts the layout."""
+    """Embed the font, because one that arrives after the first paint shifts the layout."""
     style_paths = sorted(TEMPLATES_DIRECTORY.glob("styles/*.css"))
     css = "".join(path.read_text("utf-8") for path in style_paths)
     font = base64.b64encode((STATIC_DIRECTORY / FONT_FILE_NAME).read_bytes()).decode()

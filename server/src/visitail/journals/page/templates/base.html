@@ -11,6 +11,7 @@
 <meta property="og:title" content="{{ self.title() }}">
 <link rel="icon" href="/static/favicon.svg" type="image/svg+xml">
 <link rel="stylesheet" href="/assets/{{ assets_version }}/journal.css">
+<script src="/assets/{{ assets_version }}/waitForFont.js"></script>
 </head>
 <body>
 {% block body %}{% endblock %}
