@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  detail: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexGrow: 1, maxWidth: '100%' },
   // The touch target overlaps the card's padding, which aligns the label with the card's content.
   revokeButton: { marginVertical: -SPACING.md, marginHorizontal: -SPACING.xs },
 });
