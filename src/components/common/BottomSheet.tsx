@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { MAX_HEADER_FONT_SCALE } from './ScreenHeader';
 import { Scrim } from './Scrim';
 import { SlideInView } from './SlideInView';
 import { Text } from './Text';
@@ -81,7 +82,12 @@ export function BottomSheet({
         >
           <View style={styles.header}>
             <View style={styles.fill}>
-              <Text role="heading" variant="header" numberOfLines={2}>
+              <Text
+                role="heading"
+                variant="header"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {title}
               </Text>
               {subtitle ? (

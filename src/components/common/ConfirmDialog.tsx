@@ -108,13 +108,14 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 360,
     flexShrink: 1,
+    // Not on `buttons`: to wrap them, Yoga resolves their `minWidth` against this content width.
+    paddingHorizontal: PAGE_MARGIN,
     borderRadius: RADII.sheet,
     borderWidth: 1,
   },
   content: {
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: PAGE_MARGIN,
     paddingTop: SPACING.xl,
   },
   // Labels that do not fit side by side stack, with the confirming button on top.
@@ -122,7 +123,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: SPACING.sm,
-    padding: PAGE_MARGIN,
+    paddingVertical: PAGE_MARGIN,
   },
   button: { flexGrow: 1, minWidth: '45%' },
 });

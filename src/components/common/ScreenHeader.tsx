@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { MIN_TARGET_SIZE, SPACING } from '@/config/theme';
 
 /** The header does not scroll, so larger text would take the body's space. */
-const MAX_HEADER_FONT_SCALE = 1.4;
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -35,7 +35,8 @@ export function ScreenHeader({
 
   return (
     <View style={styles.header}>
-      <View style={[styles.left, { flexBasis: sideWidth }]}>
+      {/* Not `flexBasis`, whose first value React Native caches for the life of the view. */}
+      <View style={[styles.left, { width: sideWidth }]}>
         {leftAction === 'back' && (
           <IconButton icon="chevron-back" aria-label={t('common.back')} onPress={handleBack} />
         )}

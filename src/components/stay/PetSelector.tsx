@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: 6,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  // With `flexGrow` here, Yoga would give each tile a line of its own.
+  name: { flexShrink: 1, marginRight: 'auto' },
 });

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SelectionTile } from './SelectionTile';
 
 import { FormField } from '@/components/common/FormField';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { SPACING } from '@/config/theme';
+import { MIN_TARGET_SIZE, SPACING } from '@/config/theme';
 import { ALL_WEEKDAYS } from '@/domain/staySchedule';
 import { addLocalDays, parseLocalDate } from '@/domain/time';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
@@ -26,12 +26,20 @@ interface WeekdaySelectorProps {
 export function WeekdaySelector({ value, error, onChange }: WeekdaySelectorProps) {
   const { t } = useTranslation();
   const { language } = useInterfaceLocale();
+  // Without a width, Yoga would give each group of growing tiles a line of its own.
+  const dayWidth = MIN_TARGET_SIZE * Math.max(1, useWindowDimensions().fontScale) + SPACING.xs;
 
   return (
     <FormField label={t('stays.form.weekdays')} error={error}>
       <View style={styles.row}>
         {DAY_GROUPS.map((dates) => (
-          <View key={dates[0]} style={[styles.row, { flexGrow: dates.length }]}>
+          <View
+            key={dates[0]}
+            style={[
+              styles.row,
+              { flexGrow: dates.length, width: dates.length * dayWidth - SPACING.xs },
+            ]}
+          >
             {dates.map((date) => {
               const weekday = parseLocalDate(date).getDay();
               const isSelected = value.includes(weekday);
