@@ -11,7 +11,12 @@ export function LoadingState({ message }: { message?: string }) {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accentFill} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.loading')}
+        size="large"
+        color={colors.accentFill}
+      />
       {message ? (
         <Text tone="secondary" align="center">
           {message}

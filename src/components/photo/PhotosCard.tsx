@@ -53,7 +53,8 @@ export function PhotosCard({ visitId, photos }: PhotosCardProps) {
         {Array.from({ length: pendingCount }, (_, index) => (
           <ActivityIndicator
             key={index}
-            aria-label={t('photos.importing')}
+            accessible
+            accessibilityLabel={t('photos.importing')}
             color={colors.accentText}
             style={[styles.pendingPhoto, { backgroundColor: colors.mutedSurface }]}
           />
