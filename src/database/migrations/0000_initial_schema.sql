@@ -10,6 +10,7 @@ CREATE TABLE `clients` (
 	FOREIGN KEY (`sitter_id`) REFERENCES `sitters`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `clients_deleted_at` ON `clients` (`deleted_at`);--> statement-breakpoint
 CREATE TABLE `medications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`pet_id` text NOT NULL,
@@ -34,6 +35,60 @@ CREATE TABLE `pets` (
 );
 --> statement-breakpoint
 CREATE INDEX `pets_client_id` ON `pets` (`client_id`);--> statement-breakpoint
+CREATE TABLE `journal_links` (
+	`id` text PRIMARY KEY NOT NULL,
+	`stay_id` text NOT NULL,
+	`token` text NOT NULL,
+	`url` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`expires_at` integer NOT NULL,
+	`revoked` integer NOT NULL,
+	`expired` integer NOT NULL,
+	`last_viewed_at` integer,
+	FOREIGN KEY (`stay_id`) REFERENCES `stays`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `journal_links_stay_id_unique` ON `journal_links` (`stay_id`);--> statement-breakpoint
+CREATE INDEX `journal_links_active` ON `journal_links` (`revoked`,`expired`,`expires_at`);--> statement-breakpoint
+CREATE TABLE `journals` (
+	`stay_id` text PRIMARY KEY NOT NULL,
+	`is_share_requested` integer DEFAULT false NOT NULL,
+	`has_unconfirmed_link` integer DEFAULT false NOT NULL,
+	`revision` integer DEFAULT 0 NOT NULL,
+	`conflicting_revision` integer,
+	`sent_snapshot_hash` text,
+	`uploaded_snapshot_hash` text,
+	`rejected_snapshot_hash` text,
+	`uploaded_visit_hashes` text DEFAULT '[]' NOT NULL,
+	`failed_photo_ids` text DEFAULT '[]' NOT NULL,
+	FOREIGN KEY (`stay_id`) REFERENCES `stays`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `revocations` (
+	`target` text PRIMARY KEY NOT NULL,
+	`may_have_active_link` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `orphan_files` (
+	`path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `entitlements` (
+	`purchase_ref` text PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`valid_until` integer,
+	`verified_at` integer NOT NULL,
+	`will_renew` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `queued_receipts` (
+	`purchase_token` text PRIMARY KEY NOT NULL,
+	`store` text NOT NULL,
+	`product_id` text NOT NULL,
+	`transaction_id` text,
+	`is_verified` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sitters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_name` text NOT NULL,
@@ -41,7 +96,11 @@ CREATE TABLE `sitters` (
 	`default_lang` text NOT NULL,
 	`accent_color` text NOT NULL,
 	`plan` text NOT NULL,
-	`plan_expires_at` integer
+	`plan_expires_at` integer,
+	`has_unsynced_profile` integer DEFAULT false NOT NULL,
+	`has_unsynced_logo` integer DEFAULT false NOT NULL,
+	`logo_version` text,
+	`deletion_requested_at` integer
 );
 --> statement-breakpoint
 CREATE TABLE `stays` (
@@ -60,6 +119,26 @@ CREATE TABLE `stays` (
 --> statement-breakpoint
 CREATE INDEX `stays_client_id` ON `stays` (`client_id`);--> statement-breakpoint
 CREATE INDEX `stays_scheduled_end_at` ON `stays` (`scheduled_end_at`);--> statement-breakpoint
+CREATE TABLE `not_due_medications` (
+	`visit_id` text NOT NULL,
+	`medication_id` text NOT NULL,
+	PRIMARY KEY(`visit_id`, `medication_id`),
+	FOREIGN KEY (`visit_id`) REFERENCES `visits`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`medication_id`) REFERENCES `medications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `not_due_medications_medication_id` ON `not_due_medications` (`medication_id`);--> statement-breakpoint
+CREATE TABLE `note_drafts` (
+	`visit_id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	FOREIGN KEY (`visit_id`) REFERENCES `visits`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `photo_picker_targets` (
+	`visit_id` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`visit_id`) REFERENCES `visits`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `medication_records` (
 	`visit_id` text NOT NULL,
 	`medication_id` text NOT NULL,
@@ -113,4 +192,6 @@ CREATE TABLE `visits` (
 --> statement-breakpoint
 CREATE INDEX `visits_stay_id_started_at` ON `visits` (`stay_id`,`started_at`);--> statement-breakpoint
 CREATE INDEX `visits_started_at` ON `visits` (`started_at`);--> statement-breakpoint
-CREATE UNIQUE INDEX `visits_one_in_progress_per_stay` ON `visits` (`stay_id`) WHERE status = 'in_progress';
+CREATE INDEX `visits_unsent_card` ON `visits` (`ended_at`) WHERE card_sent_at IS NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX `visits_one_in_progress_per_stay` ON `visits` (`stay_id`) WHERE status = 'in_progress';--> statement-breakpoint
+CREATE INDEX `visits_without_place_label` ON `visits` (`started_at`) WHERE lat is not null and place_label is null;

@@ -2,21 +2,11 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial_schema.sql';
-import m0001 from './0001_colorful_kitty_pryde.sql';
-import m0002 from './0002_round_omega_sentinel.sql';
-import m0003 from './0003_short_forge.sql';
-import m0004 from './0004_lively_alex_wilder.sql';
-import m0005 from './0005_tearful_captain_universe.sql';
 
   export default {
     journal,
     migrations: {
-      m0000,
-m0001,
-m0002,
-m0003,
-m0004,
-m0005
+      m0000
     }
   }
   
