@@ -1,7 +1,7 @@
 import { domToCanvas } from 'modern-screenshot';
 
 import { readBlob } from './readBlob';
-import type { DeviceState } from '../fakes/deviceState';
+import { applyRenderingOutcome, type DeviceState } from '../fakes/deviceState';
 
 import type { CardCapture } from '@/platform/cardCapture';
 import type { ImageEncoding, ImageProcessor, TemporaryImage } from '@/platform/imageProcessor';
@@ -66,8 +66,7 @@ export function createBrowserImageProcessor(device: DeviceState): ImageProcessor
 export function createBrowserCardCapture(device: DeviceState): CardCapture {
   return {
     async captureView(view, { widthPx, heightPx, quality }) {
-      if (device.getOutcomes().cardCapture === 'failure')
-        throw new Error('Scripted outcome: cardCapture=failure');
+      await applyRenderingOutcome(device, 'cardCapture');
       if (!(view instanceof HTMLElement)) throw new Error('view is not a mounted DOM element');
 
       const canvas = await domToCanvas(view, { scale: widthPx / view.offsetWidth });

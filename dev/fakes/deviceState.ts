@@ -11,7 +11,7 @@ export const OUTCOME_OPTIONS = {
   sms: ['sent', 'cancelled', 'unknown', 'unavailable'],
   purchase: ['success', 'cancelled', 'pending', 'offline'],
   storage: ['available', 'full'],
-  cardCapture: ['success', 'failure'],
+  cardCapture: ['success', 'failure', 'timeout'],
   pdfPrinting: ['success', 'failure', 'timeout'],
 } as const;
 
@@ -73,6 +73,16 @@ export function createDeviceState(): DeviceState {
         .getState()
         .events.filter((event): event is DeviceEventOfType<Type> => event.type === type),
   };
+}
+
+/** Rejects for `failure`, and never settles for `timeout`. */
+export async function applyRenderingOutcome(
+  device: DeviceState,
+  name: 'cardCapture' | 'pdfPrinting'
+): Promise<void> {
+  const outcome = device.getOutcomes()[name];
+  if (outcome === 'failure') throw new Error(`Scripted outcome: ${name}=failure`);
+  if (outcome === 'timeout') await new Promise(() => {});
 }
 
 export function assertStorageAvailable(device: DeviceState): void {

@@ -1,4 +1,4 @@
-import type { DeviceState } from './deviceState';
+import { applyRenderingOutcome, type DeviceState } from './deviceState';
 
 import type { PdfPrinter } from '@/platform/pdfPrinter';
 
@@ -9,9 +9,7 @@ export function createFakePdfPrinter(
 ): PdfPrinter {
   return {
     async printToFile(html, layout) {
-      const outcome = device.getOutcomes().pdfPrinting;
-      if (outcome === 'failure') throw new Error('Scripted outcome: pdfPrinting=failure');
-      if (outcome === 'timeout') return new Promise(() => {});
+      await applyRenderingOutcome(device, 'pdfPrinting');
 
       const pageRule = `@page { size: ${layout.widthPt}pt ${layout.heightPt}pt; margin: ${layout.marginPt}pt }`;
       const pagedHtml = html.replace('</head>', `<style>${pageRule}</style></head>`);

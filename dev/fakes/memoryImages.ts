@@ -1,4 +1,4 @@
-import type { DeviceState } from './deviceState';
+import { applyRenderingOutcome, type DeviceState } from './deviceState';
 import type { MemoryFileStorage } from './memoryFileStorage';
 
 import type { CardCapture } from '@/platform/cardCapture';
@@ -73,8 +73,7 @@ export function createMemoryCardCapture(
 ): CardCapture {
   return {
     async captureView(_view, { widthPx, heightPx }) {
-      if (device.getOutcomes().cardCapture === 'failure')
-        throw new Error('Scripted outcome: cardCapture=failure');
+      await applyRenderingOutcome(device, 'cardCapture');
       device.recordEvent({ type: 'card_captured' });
       return createMemoryImage(fileStorage, { width: widthPx, height: heightPx });
     },

@@ -53,6 +53,11 @@ test('card preview', async ({ phone, t, usesLongestContent, saveScreenshot }) =>
     : createTypicalClient([createTypicalVisit('en')]);
   await openSeededStay(phone, client, { logo: DEMO_LOGO }, t);
 
+  await phone.setOutcomes({ cardCapture: 'timeout' });
+  await openLatestVisit(phone, t);
+  await saveScreenshot('card-preview-preparing');
+  await phone.pressButton(t('common.close'));
+
   await phone.setOutcomes({ cardCapture: 'failure' });
   await openLatestVisit(phone, t);
   await phone.getButton(t('common.retry')).waitFor();
