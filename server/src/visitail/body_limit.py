@@ -23,7 +23,7 @@ class BodyLimitMiddleware:
             return
 
         limit_bytes = self._get_limit_bytes(scope["path"])
-        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+        declared_bytes = _get_declared_bytes(scope)
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
@@ -41,6 +41,14 @@ class BodyLimitMiddleware:
             if pattern.match(path):
                 return limit_bytes
         return DEFAULT_BODY_LIMIT_BYTES
+
+
+def _get_declared_bytes(scope: Scope) -> int:
+    """Return 0 for a missing or malformed Content-Length; the received bytes still count."""
+    try:
+        return int(Headers(scope=scope).get("content-length", ""))
+    except ValueError:
+        return 0
 
 
 def _check_body_size(size_bytes: int, limit_bytes: int) -> None:
