@@ -174,6 +174,11 @@ def test_unknown_transaction_is_invalid(verify_subscription, status_code):
         verify_subscription(httpx.Response(status_code))
 
 
+def test_production_401_is_an_outage_when_the_sandbox_lacks_the_transaction(verify_subscription):
+    with pytest.raises(StoreUnavailableError):
+        verify_subscription(httpx.Response(401), httpx.Response(404))
+
+
 @pytest.mark.parametrize("response", OUTAGE_RESPONSES, ids=repr)
 def test_failed_request_is_an_outage(verify_subscription, response):
     with pytest.raises(StoreUnavailableError):

@@ -134,7 +134,10 @@ class AppStoreVerifier:
         response = self._send_get_request(self._settings.production_url + path)
         # App Review buys in the sandbox, and production responds 401 before the first release.
         if response.status_code in (httpx.codes.NOT_FOUND, httpx.codes.UNAUTHORIZED):
-            response = self._send_get_request(self._settings.sandbox_url + path)
+            sandbox_response = self._send_get_request(self._settings.sandbox_url + path)
+            # The sandbox has no production purchase, so its 404 must not override a 401.
+            if sandbox_response.status_code != httpx.codes.NOT_FOUND:
+                response = sandbox_response
         if response.status_code in (httpx.codes.NOT_FOUND, httpx.codes.BAD_REQUEST):
             raise InvalidReceiptError("The App Store has no such transaction for this app")
         return response
