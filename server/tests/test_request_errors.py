@@ -4,10 +4,9 @@ import httpx
 import pytest
 from fastapi.testclient import TestClient
 
-from tests.support.requests import get_error
+from tests.support.requests import JSON_HEADERS, get_error
 from visitail.body_limit import DEFAULT_BODY_LIMIT_BYTES
 
-JSON_HEADERS = {"Content-Type": "application/json"}
 VALID_BODY = b'{"email": "sitter@example.com"}'
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.requests import get_error
+from tests.support.requests import build_ascii_json_options, get_error
 
 PROFILE = {"businessName": "Pattes & Câlins", "defaultLang": "fr", "accentColor": "green"}
 
@@ -18,6 +18,7 @@ def test_saved_profile_is_returned(api_client, headers):
     [
         ("  Happy   Tails\n", "Happy Tails"),
         ("Happy\x00Tails", "Happy Tails"),
+        ("Happy Tails \ud83d", "Happy Tails"),
         ("Ca\u0302lins", "Câlins"),
         ("🐾" * 60, "🐾" * 60),
         ("<b>Paws</b>", "<b>Paws</b>"),
@@ -26,7 +27,7 @@ def test_saved_profile_is_returned(api_client, headers):
 def test_business_name_is_normalized(api_client, headers, typed_name, expected_name):
     profile = PROFILE | {"businessName": typed_name}
 
-    response = api_client.put("/account", headers=headers, json=profile)
+    response = api_client.put("/account", **build_ascii_json_options(profile, headers))
 
     assert response.json()["businessName"] == expected_name
 

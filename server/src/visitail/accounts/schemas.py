@@ -10,13 +10,17 @@ from visitail.entitlements.schemas import EntitlementResponse
 from visitail.languages import Language
 from visitail.schemas import ApiSchema
 
+# Control characters, and the lone surrogate that remains of a truncated emoji.
+_UNPRINTABLE_CATEGORIES = ("Cc", "Cs")
+
 
 def _normalize_single_line(text: object) -> object:
-    """Compose accents, and collapse whitespace and control characters into single spaces."""
+    """Compose accents, and collapse whitespace and unprintable characters into single spaces."""
     if not isinstance(text, str):
         return text
     printable_text = "".join(
-        " " if unicodedata.category(character) == "Cc" else character for character in text
+        " " if unicodedata.category(character) in _UNPRINTABLE_CATEGORIES else character
+        for character in text
     )
     return unicodedata.normalize("NFC", " ".join(printable_text.split()))
 
