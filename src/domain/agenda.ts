@@ -1,7 +1,7 @@
 import { countVisitsDueOn } from './staySchedule';
 import { getStayEndInstant, getStayStatus } from './stayStatus';
 import { HOUR_MS, toLocalDate, toWallClockTime } from './time';
-import type { EpochMs, StayDetails, StayStatus, Visit } from './types';
+import type { EpochMs, Stay, StayDetails, StayStatus, Visit } from './types';
 import { getVisitStart } from './visitTimes';
 
 /** How long an unsent card and an ended stay remain on Today. */
