@@ -40,9 +40,10 @@ export function formatDateRange(
   const end = parseLocalDate(endDate);
   const isSameYear = start.getFullYear() === end.getFullYear();
   if (isSameYear && start.getMonth() === end.getMonth()) {
-    return getTranslator(language)('formats.sameMonthRange', {
-      month: format(start, 'MMM', { locale: DATE_LOCALES[language] }),
-      startDay: start.getDate(),
+    const t = getTranslator(language);
+    return t('formats.sameMonthRange', {
+      month: formatDate(startDate, 'month', language),
+      startDay: start.getDate() === 1 ? t('formats.firstDayOfMonth') : start.getDate(),
       endDay: end.getDate(),
     });
   }

@@ -8,6 +8,7 @@ export const formats = {
     long: 'EEEE, MMMM d',
     withYear: 'MMM d, yyyy',
   },
+  firstDayOfMonth: '1',
   sameMonthRange: '{{month}} {{startDay}} – {{endDay}}',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',

@@ -10,6 +10,7 @@ export const formats: StringTable['formats'] = {
     long: "EEEE, d 'de' MMMM",
     withYear: 'd MMM yyyy',
   },
+  firstDayOfMonth: '1',
   sameMonthRange: '{{startDay}} – {{endDay}} {{month}}',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',
