@@ -4,6 +4,8 @@ import { clients, pets } from '@/database/schema/clients';
 import { stays } from '@/database/schema/stays';
 import { visits } from '@/database/schema/visits';
 import type { AgendaStay } from '@/domain/agenda';
+import { listPetsAt } from '@/domain/stayPets';
+import { getStayEndInstant } from '@/domain/stayStatus';
 import type { EpochMs, LocalDate, Visit } from '@/domain/types';
 import type { Database } from '@/platform/databaseDriver';
 
@@ -67,8 +69,8 @@ export function listAgendaStays(database: Database, filter: StayFilter): AgendaS
     .where(inArray(pets.id, petIds))
     .orderBy(asc(pets.sortIndex))
     .all();
-  return rows.map((row) => ({
-    ...row,
-    pets: petRows.filter((pet) => row.stay.petIds.includes(pet.id)),
-  }));
+  return rows.map((row) => {
+    const stayPets = petRows.filter((pet) => row.stay.petIds.includes(pet.id));
+    return { ...row, pets: listPetsAt(stayPets, getStayEndInstant(row.stay)) };
+  });
 }

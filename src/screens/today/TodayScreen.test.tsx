@@ -84,3 +84,11 @@ it('leads from an empty day to the list of several clients', async () => {
 
   expect(await screen.findByText('Tom Baker')).toBeOnTheScreen();
 });
+
+it('omits an archived pet from the next visit', async () => {
+  await openToday({ pets: [{ name: 'Miso' }, { name: 'Pixel', archivedAt: 1 }], stays: [{}] });
+
+  expect(await screen.findByRole('button', { name: /^Start visit/ })).toHaveAccessibleName(
+    'Start visit: Miso'
+  );
+});

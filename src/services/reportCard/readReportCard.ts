@@ -3,6 +3,7 @@ import { buildCardTitles } from './buildCardTitles';
 import { findStayDetails, findVisitDetails } from '@/database/queries/detailQueries';
 import { getSitter } from '@/database/queries/sitterQueries';
 import type { CardContent } from '@/domain/cardContent';
+import { listPetsAt } from '@/domain/stayPets';
 import type { Client, Visit } from '@/domain/types';
 import type { AccountScope } from '@/services/accountScope';
 import { buildVisitReport } from '@/services/report/buildVisitReport';
@@ -24,7 +25,7 @@ export function readReportCard(
   const { client, pets } = stayDetails;
   const { businessName, logoUri, accentColor } = getSitter(database);
   const language = client.lang;
-  const petNames = pets.map((pet) => pet.name);
+  const petNames = listPetsAt(pets, visitDetails.visit.startedAt).map((pet) => pet.name);
   const content: CardContent = {
     language,
     businessName,

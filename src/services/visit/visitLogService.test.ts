@@ -52,3 +52,11 @@ it('deletes a visit with its photo files', async () => {
   expect(readVisitLog(scope, visitId)).toBeNull();
   expect(fileStorage.listAllFiles()).toEqual([]);
 });
+
+it('omits a pet that was archived before the visit', async () => {
+  const { scope, visitId } = await createPhoneWithVisit({
+    client: { pets: [{ name: 'Miso' }, { name: 'Pixel', archivedAt: 1 }] },
+  });
+
+  expect(readVisitLog(scope, visitId)?.pets).toMatchObject([{ name: 'Miso' }]);
+});

@@ -9,6 +9,7 @@ import {
   listRecentVisits,
   updateVisit,
 } from '@/database/queries/visitQueries';
+import { listPetsAt } from '@/domain/stayPets';
 import { buildTaskChoices, type TaskChoices } from '@/domain/taskChoices';
 import type { Photo, StayDetails, Visit } from '@/domain/types';
 import type { AccountScope } from '@/services/accountScope';
@@ -30,13 +31,14 @@ export function readVisitLog({ database }: AccountScope, visitId: string): Visit
   const stayDetails = visit && findStayDetails(database, visit.stayId);
   if (!visit || !stayDetails) return null;
 
+  const pets = listPetsAt(stayDetails.pets, visit.startedAt);
   const medicationEntries = listMedicationEntries(database, visit);
   const otherVisits = listRecentVisits(database, stayDetails.client.id, RECENT_VISIT_COUNT).filter(
     ({ id }) => id !== visitId
   );
   const lastVisit = otherVisits.find(({ stayId }) => stayId === visit.stayId) ?? otherVisits[0];
   const taskChoices = buildTaskChoices({
-    species: stayDetails.pets.map((pet) => pet.species),
+    species: pets.map((pet) => pet.species),
     selectedTasks: visit.tasks,
     lastVisitTasks: lastVisit?.tasks ?? [],
     recentTasks: otherVisits.flatMap(({ tasks }) => tasks),
@@ -44,6 +46,7 @@ export function readVisitLog({ database }: AccountScope, visitId: string): Visit
   });
   return {
     ...stayDetails,
+    pets,
     visit,
     photos: listPhotos(database, visitId),
     medicationEntries,
