@@ -10,7 +10,7 @@ import {
   type WallClockTime,
   type ZonedTime,
 } from './time';
-import type { EpochMs, LocalDate, Stay, Visit } from './types';
+import type { EpochMs, LocalDate, Stay, TimeSource, Visit } from './types';
 import { getVisitEnd, getVisitStart } from './visitTimes';
 
 const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
@@ -82,6 +82,20 @@ export function resolvePeriod(entered: EnteredPeriod, visit: Visit | null): Visi
   // An entered time has no seconds, so within the minute of the start it would precede the start.
   const precedesStartBySeconds = end.instant < start.instant && isSameMinute(entered.end, start);
   return { start, end: precedesStartBySeconds ? start : end };
+}
+
+export function buildFinishedFields(
+  { start, end }: VisitPeriod,
+  timeSource: TimeSource
+): Partial<Visit> {
+  return {
+    status: 'finished',
+    timeSource,
+    startedAt: start.instant,
+    startUtcOffsetMinutes: start.utcOffsetMinutes,
+    endedAt: end.instant,
+    endUtcOffsetMinutes: end.utcOffsetMinutes,
+  };
 }
 
 export function findPeriodError(

@@ -13,7 +13,7 @@ export function findStartRefusal(
 ): StartRefusal | null {
   if (getStayStatus(stay, visitCount > 0, currentTime) === 'ended') return 'stay_ended';
   if (visitCount >= MAX_VISITS_PER_STAY) return 'visit_limit_reached';
-  // An early visit moves the start date to today, which lengthens the stay.
+  // Finishing an early visit moves the start date to today, which lengthens the stay.
   if (countDaysBetween(toLocalDate(currentTime), stay.endDate) >= MAX_STAY_DAYS)
     return 'stay_too_long';
   return null;

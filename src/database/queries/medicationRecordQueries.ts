@@ -111,15 +111,18 @@ export function deleteMedicationAnswer(
   }
 }
 
+/** Moves the records of `visit` inside its new times. A record at its previous end stays at the end. */
 export function clampMedicationRecordTimes(
   database: Database,
-  visitId: string,
+  visit: Visit,
   startedAt: EpochMs,
   endedAt: EpochMs
 ): void {
+  const recordedAt = sql`CASE WHEN ${medicationRecords.recordedAt} = ${visit.endedAt} THEN ${endedAt}
+    ELSE max(${startedAt}, min(${medicationRecords.recordedAt}, ${endedAt})) END`;
   database
     .update(medicationRecords)
-    .set({ recordedAt: sql`max(${startedAt}, min(${medicationRecords.recordedAt}, ${endedAt}))` })
-    .where(eq(medicationRecords.visitId, visitId))
+    .set({ recordedAt })
+    .where(eq(medicationRecords.visitId, visit.id))
     .run();
 }

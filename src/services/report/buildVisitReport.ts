@@ -109,13 +109,13 @@ function buildMedication(
   };
 }
 
-/** `recordedAt` is the time of the dose only when the record was made during the visit. */
+/** A record made after its visit has `recordedAt` equal to `endedAt`, which is not a dose time. */
 function formatDoseTime(
   { recordedAt }: MedicationRecord,
   visit: Visit,
   locale: FormatLocale
 ): string | null {
-  const isDuringVisit = recordedAt >= visit.startedAt && recordedAt <= (visit.endedAt ?? Infinity);
+  const isDuringVisit = recordedAt >= visit.startedAt && recordedAt < (visit.endedAt ?? Infinity);
   if (!isDuringVisit || visit.startTimeSource === 'manual') return null;
   return formatClockTime({ ...getVisitStart(visit), instant: recordedAt }, locale);
 }

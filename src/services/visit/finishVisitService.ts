@@ -2,10 +2,12 @@ import { listMedicationEntries } from './medicationService';
 
 import { clampMedicationRecordTimes } from '@/database/queries/medicationRecordQueries';
 import { findNoteDraft } from '@/database/queries/noteDraftQueries';
+import { findStay, updateStayRow } from '@/database/queries/stayQueries';
 import { getVisit, updateVisit } from '@/database/queries/visitQueries';
-import { getUtcOffsetMinutes } from '@/domain/time';
-import type { Visit } from '@/domain/types';
-import { clampToVisit } from '@/domain/visitTimes';
+import { toDeviceTime, toWallClockTime } from '@/domain/time';
+import type { TimeSource, Visit } from '@/domain/types';
+import { buildFinishedFields, type VisitPeriod } from '@/domain/visitPeriod';
+import { clampToVisit, getVisitStart } from '@/domain/visitTimes';
 import type { Database } from '@/platform/databaseDriver';
 import type { AccountScope } from '@/services/accountScope';
 
@@ -22,13 +24,26 @@ export function finishVisit(
   if (refusal) return refusal;
   if (visit.status === 'finished') return { status: 'finished' };
 
-  const endedAt = clampToVisit(clock.getCurrentTime(), visit);
-  const endUtcOffsetMinutes = getUtcOffsetMinutes(endedAt);
-  database.transaction((transaction) => {
-    updateVisit(transaction, visitId, { status: 'finished', endedAt, endUtcOffsetMinutes });
-    clampMedicationRecordTimes(transaction, visitId, visit.startedAt, endedAt);
-  });
+  const end = toDeviceTime(clampToVisit(clock.getCurrentTime(), visit));
+  storeVisitPeriod(database, visit, { start: getVisitStart(visit), end }, 'captured');
   return { status: 'finished' };
+}
+
+/** Marks `visit` finished with the times of `period`. */
+export function storeVisitPeriod(
+  database: Database,
+  visit: Visit,
+  period: VisitPeriod,
+  timeSource: TimeSource
+): void {
+  const stay = findStay(database, visit.stayId);
+  const { date } = toWallClockTime(period.start);
+  database.transaction((transaction) => {
+    updateVisit(transaction, visit.id, buildFinishedFields(period, timeSource));
+    clampMedicationRecordTimes(transaction, visit, period.start.instant, period.end.instant);
+    // Not at the start, so that discarding an accidental visit leaves a planned stay unchanged.
+    if (stay && date < stay.startDate) updateStayRow(transaction, stay.id, { startDate: date });
+  });
 }
 
 export function findFinishRefusal(database: Database, visit: Visit): FinishRefusal | null {

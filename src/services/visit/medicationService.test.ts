@@ -7,6 +7,7 @@ import {
   listMedicationEntries,
   type MedicationAnswer,
 } from './medicationService';
+import { readReportCard } from '../reportCard/readReportCard';
 
 import { medications } from '@/database/schema/clients';
 
@@ -133,4 +134,17 @@ it('has the medication_given task exactly when a record says given', async () =>
     }),
     { seed: 1, numRuns: 50 }
   );
+});
+
+it('reports a dose answered after its visit without a time', async () => {
+  const phone = await createPhoneWithVisit({
+    client,
+    visit: { status: 'finished', start: [-1, 7, 0] },
+  });
+
+  saveAnswer(phone, 'given');
+
+  expect(readReportCard(phone.scope, phone.visitId)?.content.report.medications).toMatchObject([
+    { statusLabel: 'Given' },
+  ]);
 });

@@ -3,7 +3,9 @@ import type { StaySeed } from '@dev/data/seedTypes';
 import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
 import { TEST_START_TIME } from '@dev/testing/createTestPhone';
 
+import { finishVisit } from './finishVisitService';
 import { startVisit } from './startVisitService';
+import { deleteVisit } from './visitLogService';
 
 import { MAX_VISITS_PER_STAY } from '@/config/limits';
 import { findStay } from '@/database/queries/stayQueries';
@@ -46,12 +48,25 @@ it('continues a visit in progress after its stay has ended', async () => {
 it.each([
   [2, '2027-01-12'],
   [-2, '2027-01-10'],
-])('leaves a stay that starts at dayOffset=%i with startDate=%s', async (dayOffset, expected) => {
-  const { scope, stayId } = await createPhoneWithStay({ dayOffsets: [dayOffset, 5] });
+])(
+  'gives a stay at dayOffset=%i startDate=%s once the visit is finished',
+  async (dayOffset, expected) => {
+    const { scope, stayId } = await createPhoneWithStay({ dayOffsets: [dayOffset, 5] });
+    const { visitId } = startVisit(scope, stayId);
 
-  startVisit(scope, stayId);
+    finishVisit(scope, visitId);
 
-  expect(findStay(scope.database, stayId)?.startDate).toBe(expected);
+    expect(findStay(scope.database, stayId)?.startDate).toBe(expected);
+  }
+);
+
+it('keeps the start date of a planned stay whose early visit is discarded', async () => {
+  const { scope, stayId } = await createPhoneWithStay({ dayOffsets: [2, 5] });
+  const { visitId } = startVisit(scope, stayId);
+
+  await deleteVisit(scope, visitId);
+
+  expect(findStay(scope.database, stayId)?.startDate).toBe('2027-01-14');
 });
 
 it.each<[string, string, StaySeed]>([

@@ -1,6 +1,6 @@
-import { findStay, updateStayRow } from '@/database/queries/stayQueries';
+import { findStay } from '@/database/queries/stayQueries';
 import { countVisits, findVisitInProgress, insertVisit } from '@/database/queries/visitQueries';
-import { toDeviceTime, toLocalDate } from '@/domain/time';
+import { toDeviceTime } from '@/domain/time';
 import { createVisit, findStartRefusal, type StartRefusal } from '@/domain/visitStart';
 import type { AccountScope } from '@/services/accountScope';
 
@@ -24,10 +24,6 @@ export function startVisit(
   if (reason) return { status: 'refused', reason };
 
   const visit = createVisit(cryptography.createUuid(), stayId, toDeviceTime(currentTime));
-  const today = toLocalDate(currentTime);
-  database.transaction((transaction) => {
-    if (today < stay.startDate) updateStayRow(transaction, stayId, { startDate: today });
-    insertVisit(transaction, visit);
-  });
+  insertVisit(database, visit);
   return { status: 'started', visitId: visit.id };
 }

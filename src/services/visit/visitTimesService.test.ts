@@ -1,6 +1,8 @@
 import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
 
+import { answerMedication } from './medicationService';
 import { saveVisitTimes } from './visitTimesService';
+import { readReportCard } from '../reportCard/readReportCard';
 
 import { MAX_VISITS_PER_STAY } from '@/config/limits';
 import { listVisitDetails } from '@/database/queries/detailQueries';
@@ -149,6 +151,21 @@ describe('a correction', () => {
 
     const { visit, medicationRecords } = phone.readDetails();
     expect(medicationRecords[0]!.recordedAt).toBe(visit.endedAt);
+  });
+
+  it('gives no time to a dose that was recorded after the visit', async () => {
+    const phone = await createPhoneWithVisit({
+      client: { pets: [{ medications: [{ id: 'insulin' }] }] },
+      visit: { status: 'finished', start: [0, 8, 0] },
+    });
+    const { scope, visitId } = phone;
+    answerMedication(scope, { visitId, medicationId: 'insulin', answer: 'given' });
+
+    correctTimes(phone, '12 08:00', '12 08:50');
+
+    expect(readReportCard(scope, visitId)?.content.report.medications).toMatchObject([
+      { statusLabel: 'Given' },
+    ]);
   });
 
   it('asks about unanswered medication before it finishes a visit', async () => {

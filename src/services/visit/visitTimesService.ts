@@ -1,17 +1,16 @@
-import { findFinishRefusal, type FinishRefusal } from './finishVisitService';
+import { findFinishRefusal, storeVisitPeriod, type FinishRefusal } from './finishVisitService';
 
 import { MAX_VISITS_PER_STAY } from '@/config/limits';
 import { findStayDetails } from '@/database/queries/detailQueries';
-import { clampMedicationRecordTimes } from '@/database/queries/medicationRecordQueries';
 import {
   countVisits,
   findOverlappingVisit,
   findVisit,
   insertVisit,
-  updateVisit,
 } from '@/database/queries/visitQueries';
 import type { StayDetails, Visit } from '@/domain/types';
 import {
+  buildFinishedFields,
   findPeriodError,
   resolvePeriod,
   type EnteredPeriod,
@@ -78,17 +77,6 @@ export function saveVisitTimes(
   return visit ? correctVisit(scope, visit, period) : addPastVisit(scope, stay.id, period);
 }
 
-function buildManualTimes({ start, end }: VisitPeriod): Partial<Visit> {
-  return {
-    status: 'finished',
-    timeSource: 'manual',
-    startedAt: start.instant,
-    startUtcOffsetMinutes: start.utcOffsetMinutes,
-    endedAt: end.instant,
-    endUtcOffsetMinutes: end.utcOffsetMinutes,
-  };
-}
-
 function addPastVisit(
   { database, cryptography }: AccountScope,
   stayId: string,
@@ -98,7 +86,11 @@ function addPastVisit(
     return { status: 'visit_limit_reached' };
 
   const visit = createVisit(cryptography.createUuid(), stayId, period.start);
-  insertVisit(database, { ...visit, ...buildManualTimes(period), startTimeSource: 'manual' });
+  insertVisit(database, {
+    ...visit,
+    ...buildFinishedFields(period, 'manual'),
+    startTimeSource: 'manual',
+  });
   return { status: 'saved', visitId: visit.id };
 }
 
@@ -110,9 +102,6 @@ function correctVisit(
   const refusal = visit.status === 'in_progress' ? findFinishRefusal(database, visit) : null;
   if (refusal) return refusal;
 
-  database.transaction((transaction) => {
-    updateVisit(transaction, visit.id, buildManualTimes(period));
-    clampMedicationRecordTimes(transaction, visit.id, period.start.instant, period.end.instant);
-  });
+  storeVisitPeriod(database, visit, period, 'manual');
   return { status: 'saved', visitId: visit.id };
 }
