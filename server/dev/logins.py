@@ -55,15 +55,12 @@ def _build_entitlement(
     if expires_at is not None:
         purchase_token += f":{round(expires_at.timestamp() * 1000)}"
     purchase = context.store_verifiers[Store.APP_STORE].verify_purchase(product_id, purchase_token)
-    return Entitlement(
+    entitlement = Entitlement(
         store=Store.APP_STORE,
         purchase_ref=purchase.purchase_ref,
         sitter_id=sitter.id,
         product_id=product_id,
         purchase_token=purchase_token,
-        status=purchase.status,
-        valid_until=purchase.valid_until,
-        will_renew=purchase.will_renew,
-        is_sandbox=True,
-        verified_at=context.clock.get_current_time(),
     )
+    entitlement.apply_purchase(purchase, context.clock.get_current_time())
+    return entitlement

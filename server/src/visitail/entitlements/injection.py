@@ -4,7 +4,7 @@ from fastapi import Depends
 
 from visitail.accounts.models import Sitter
 from visitail.auth.injection import CurrentSitter
-from visitail.entitlements.service import require_pro_plan
+from visitail.entitlements.reverification import require_pro_plan
 from visitail.injection import Context, DatabaseSession
 
 

@@ -1,29 +1,20 @@
-import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from visitail.accounts.models import Sitter
-from visitail.accounts.queries import lock_sitter
 from visitail.context import AppContext
-from visitail.database import acquire_advisory_lock, commit_transaction, run_after_commit
+from visitail.database import acquire_advisory_lock, commit_transaction
 from visitail.entitlements.models import Entitlement
-from visitail.entitlements.plans import find_current_entitlement, set_plan
+from visitail.entitlements.plans import find_current_entitlement, update_plan
 from visitail.entitlements.schemas import EntitlementResponse, PurchaseReceipt
 from visitail.entitlements.stores.protocol import (
-    InvalidReceiptError,
     PurchaseStatus,
     StorePurchase,
     StoreUnavailableError,
 )
 from visitail.errors import ApiError, ErrorCode
-from visitail.events.schemas import EntitlementUpdatedEvent
-
-logger = logging.getLogger(__name__)
 
 _ERROR_CODES_BY_STATUS = {
     PurchaseStatus.PENDING: ErrorCode.PURCHASE_PENDING,
@@ -39,7 +30,7 @@ def redeem_receipt(
     context.rate_limiter.count_request(
         context.settings.purchase_verifications_per_account, f"receipt:{sitter_id}"
     )
-    purchase = _query_store(context, receipt)
+    purchase = fetch_purchase(context, receipt)
     if purchase.status is not PurchaseStatus.ACTIVE:
         _record_inactive_purchase(context, session, receipt, purchase)
         raise ApiError(
@@ -52,65 +43,11 @@ def redeem_receipt(
     return current_entitlement
 
 
-def reverify_entitlement(context: AppContext, session: Session, entitlement: Entitlement) -> None:
-    """Apply the store's current state. Raises `StoreUnavailableError` with nothing changed."""
-    now = context.clock.get_current_time()
-    try:
-        purchase = _query_store(context, entitlement)
-    except InvalidReceiptError as error:
-        # The store accepted this receipt before, so the cause may be a wrong setting. Only an
-        # explicit refund ends a purchase early; a subscription still ends at `valid_until`.
-        logger.warning("%s rejected a stored receipt: %s", entitlement.store, error)
-        lock_sitter(session, entitlement.sitter_id)
-        entitlement.verified_at = now
-        if entitlement.valid_until is not None and entitlement.valid_until <= now:
-            entitlement.status = PurchaseStatus.EXPIRED
-        return
-    with _update_plan(context, session, entitlement.sitter_id):
-        _copy_store_state(entitlement, purchase, now)
-
-
-def require_pro_plan(context: AppContext, session: Session, sitter: Sitter) -> None:
-    """Raise `pro_required`, but only after the store has confirmed that there was no renewal."""
-    now = context.clock.get_current_time()
-    if sitter.is_pro(now):
-        return
-    unconfirmed_entitlements = session.scalars(
-        select(Entitlement).where(
-            Entitlement.sitter_id == sitter.id, Entitlement.status == PurchaseStatus.ACTIVE
-        )
-    ).all()
-    for entitlement in unconfirmed_entitlements:
-        reverify_entitlement(context, session, entitlement)
-        commit_transaction(session)
-    if not sitter.is_pro(now):
-        raise ApiError(ErrorCode.PRO_REQUIRED, "This operation requires an active Pro plan")
-
-
-def _query_store(context: AppContext, receipt: PurchaseReceipt | Entitlement) -> StorePurchase:
+def fetch_purchase(context: AppContext, receipt: PurchaseReceipt | Entitlement) -> StorePurchase:
     verifier = context.store_verifiers.get(receipt.store)
     if verifier is None:
         raise StoreUnavailableError(f"No credentials are configured for store '{receipt.store}'")
     return verifier.verify_purchase(receipt.product_id, receipt.purchase_token)
-
-
-@contextmanager
-def _update_plan(context: AppContext, session: Session, sitter_id: UUID) -> Iterator[None]:
-    """Lock the account while the block edits its entitlements, then derive its plan."""
-    sitter = lock_sitter(session, sitter_id)
-    previous_entitlement = find_current_entitlement(session, sitter_id)
-    yield
-    current_entitlement = find_current_entitlement(session, sitter_id)
-    set_plan(sitter, current_entitlement)
-    if _get_terms(current_entitlement) != _get_terms(previous_entitlement):
-        run_after_commit(
-            session,
-            lambda: context.event_publisher.publish_event(sitter_id, EntitlementUpdatedEvent()),
-        )
-
-
-def _get_terms(entitlement: EntitlementResponse | None) -> dict[str, object] | None:
-    return entitlement.model_dump(exclude={"verified_at"}) if entitlement else None
 
 
 def _record_inactive_purchase(
@@ -119,8 +56,8 @@ def _record_inactive_purchase(
     """Commits, so that the refund or expiry outlasts the error response."""
     entitlement = session.get(Entitlement, (receipt.store, purchase.purchase_ref))
     if entitlement is not None:
-        with _update_plan(context, session, entitlement.sitter_id):
-            _copy_store_state(entitlement, purchase, context.clock.get_current_time())
+        with update_plan(context, session, entitlement.sitter_id):
+            entitlement.apply_purchase(purchase, context.clock.get_current_time())
         commit_transaction(session)
 
 
@@ -151,7 +88,7 @@ def _release_from_other_accounts(
             ErrorCode.PURCHASE_OWNED_BY_OTHER_ACCOUNT, "The purchase belongs to another account"
         )
     for entitlement in foreign_entitlements:
-        with _update_plan(context, session, entitlement.sitter_id):
+        with update_plan(context, session, entitlement.sitter_id):
             session.delete(entitlement)
 
 
@@ -169,8 +106,8 @@ def _record_active_purchase(
         product_id=receipt.product_id,
         purchase_token=receipt.purchase_token,
     )
-    _copy_store_state(entitlement, purchase, context.clock.get_current_time())
-    with _update_plan(context, session, sitter_id):
+    entitlement.apply_purchase(purchase, context.clock.get_current_time())
+    with update_plan(context, session, sitter_id):
         if purchase.replaced_purchase_ref is not None:
             session.execute(
                 delete(Entitlement).filter_by(
@@ -178,16 +115,3 @@ def _record_active_purchase(
                 )
             )
         session.merge(entitlement)
-
-
-def _copy_store_state(entitlement: Entitlement, purchase: StorePurchase, now: datetime) -> None:
-    entitlement.status = purchase.status
-    entitlement.is_sandbox = purchase.is_sandbox
-    entitlement.verified_at = now
-    if purchase.status is PurchaseStatus.ACTIVE:
-        entitlement.valid_until = purchase.valid_until
-        entitlement.will_renew = purchase.will_renew
-    else:
-        # A paused or suspended subscription can report a future end date, or none.
-        entitlement.valid_until = min(purchase.valid_until or entitlement.valid_until or now, now)
-        entitlement.will_renew = False

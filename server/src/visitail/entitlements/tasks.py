@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, or_, select
 from visitail.context import AppContext
 from visitail.database import begin_transaction
 from visitail.entitlements.models import Entitlement
-from visitail.entitlements.service import reverify_entitlement
+from visitail.entitlements.reverification import reverify_entitlement
 from visitail.entitlements.stores.protocol import PurchaseStatus
 from visitail.errors import ApiError
 

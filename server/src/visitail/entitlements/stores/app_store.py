@@ -15,8 +15,9 @@ from visitail.entitlements.stores.protocol import (
     ProductId,
     PurchaseStatus,
     StorePurchase,
+    parse_buyer_id,
 )
-from visitail.entitlements.stores.responses import parse_buyer_id, parse_response, send_request
+from visitail.entitlements.stores.responses import parse_response, send_request
 from visitail.schemas import ApiSchema
 from visitail.settings import AppStoreSettings
 

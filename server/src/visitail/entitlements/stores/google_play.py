@@ -16,8 +16,9 @@ from visitail.entitlements.stores.protocol import (
     PurchaseStatus,
     StorePurchase,
     StoreUnavailableError,
+    parse_buyer_id,
 )
-from visitail.entitlements.stores.responses import parse_buyer_id, parse_response, send_request
+from visitail.entitlements.stores.responses import parse_response, send_request
 from visitail.schemas import ApiSchema
 from visitail.settings import GooglePlaySettings
 

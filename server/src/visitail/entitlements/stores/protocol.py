@@ -55,3 +55,11 @@ class StoreVerifier(Protocol):
     def verify_purchase(self, product_id: ProductId, purchase_token: str) -> StorePurchase:
         """Query the store. Raises `InvalidReceiptError` or `StoreUnavailableError`."""
         ...
+
+
+def parse_buyer_id(account_token: str | None) -> UUID | None:
+    """A purchase made outside the app, such as with a promo code, carries no sitter id."""
+    try:
+        return UUID(account_token or "")
+    except ValueError:
+        return None

@@ -2,7 +2,6 @@
 
 import logging
 from typing import TypeVar
-from uuid import UUID
 
 import httpx
 from pydantic import BaseModel, ValidationError
@@ -29,14 +28,6 @@ def parse_response(response: httpx.Response, model: type[ModelT]) -> ModelT:
         return model.model_validate_json(response.content)
     except ValidationError as error:
         raise _report_failure(response.request, "an unexpected response body") from error
-
-
-def parse_buyer_id(account_token: str | None) -> UUID | None:
-    """A purchase made outside the app, such as with a promo code, carries no sitter id."""
-    try:
-        return UUID(account_token or "")
-    except ValueError:
-        return None
 
 
 def _report_failure(request: httpx.Request, reason: str) -> StoreUnavailableError:
