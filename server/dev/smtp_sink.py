@@ -1,4 +1,4 @@
-"""An SMTP server that delivers nothing and hands each mail to a callback."""
+"""An SMTP server that delivers nothing and passes each mail to a callback."""
 
 import email
 import email.policy
@@ -12,6 +12,8 @@ from redis import Redis
 
 from visitail.schemas import ApiSchema
 
+# The default of aiosmtpd, 5 s, is too short on a loaded machine.
+STARTUP_TIMEOUT_SECONDS = 60
 _MAIL_TTL_SECONDS = 3600
 
 
@@ -46,7 +48,13 @@ class _MailHandler:
 
 
 def create_smtp_sink(host: str, port: int, on_mail: Callable[[ReceivedMail], object]) -> Controller:
-    return Controller(_MailHandler(on_mail), hostname=host, port=port, server_hostname="localhost")
+    return Controller(
+        _MailHandler(on_mail),
+        hostname=host,
+        port=port,
+        server_hostname="localhost",
+        ready_timeout=STARTUP_TIMEOUT_SECONDS,
+    )
 
 
 def save_latest_mail(redis: Redis, mail: ReceivedMail) -> None:

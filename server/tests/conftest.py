@@ -1,9 +1,11 @@
+from contextlib import ExitStack
 from uuid import uuid4
 
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 from redis import Redis
+from sqlalchemy import make_url
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from dev import backends
@@ -20,7 +22,7 @@ from visitail.models import Base
 from visitail.settings import Settings
 from visitail.worker import create_worker
 
-pytest_plugins = ["tests.support.process_fixtures"]
+pytest_plugins = ["tests.support.backend_fixtures", "tests.support.process_fixtures"]
 
 # Redis databases 0 and 1 belong to the development and end-to-end servers.
 TEST_RUN_INDEXES = range(2, 16)
@@ -54,6 +56,11 @@ def database_url(run_index):
     url = backends.add_database_suffix(backends.BackendUrls().database_url, f"test_{run_index}")
     backends.drop_database(url)
     backends.create_database(url)
+    # The database is discarded after the run, so a commit need not wait for the disk.
+    with backends.connect_to_maintenance_database(url) as connection:
+        connection.execute(
+            f'ALTER DATABASE "{make_url(url).database}" SET synchronous_commit = off'
+        )
     yield url
     backends.drop_database(url)
 
@@ -76,6 +83,12 @@ def clear_backends(database_url, redis_url):
 
     yield clear_backends
     engine.dispose()
+
+
+@pytest.fixture
+def exit_stack():
+    with ExitStack() as stack:
+        yield stack
 
 
 @pytest.fixture
@@ -165,6 +178,16 @@ def create_sitter(context):
 @pytest.fixture
 def create_auth_headers(context):
     return lambda sitter: {"Authorization": f"Bearer {create_token(context, sitter.id)}"}
+
+
+@pytest.fixture
+def sitter(create_sitter):
+    return create_sitter()
+
+
+@pytest.fixture
+def headers(sitter, create_auth_headers):
+    return create_auth_headers(sitter)
 
 
 @pytest.fixture

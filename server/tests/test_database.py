@@ -46,11 +46,7 @@ def test_failed_commit_is_not_acknowledged(app, create_sitter):
     assert response.status_code == 500
 
 
-def test_burst_larger_than_the_connection_and_thread_pools_succeeds(
-    api_client, create_sitter, create_auth_headers
-):
-    headers = create_auth_headers(create_sitter())
-
+def test_burst_larger_than_the_connection_and_thread_pools_succeeds(api_client, headers):
     responses = run_concurrently(lambda _: api_client.get("/account", headers=headers), range(120))
 
     assert {response.status_code for response in responses} == {200}

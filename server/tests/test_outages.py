@@ -17,11 +17,6 @@ def settings_overrides(postgresql_proxy, redis_proxy):
     return {"database_url": postgresql_proxy.url, "redis_url": redis_proxy.url}
 
 
-@pytest.fixture
-def headers(create_sitter, create_auth_headers):
-    return create_auth_headers(create_sitter())
-
-
 def test_health_reports_an_outage(api_client, backend_proxy):
     backend_proxy.start_outage()
 

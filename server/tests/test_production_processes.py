@@ -2,13 +2,11 @@
 
 import re
 
-import httpx
 import pytest
 
-from dev.smtp_sink import create_smtp_sink
 from tests.support.sign_in import EMAIL
-from tests.support.tcp_proxy import LOOPBACK_ADDRESS, find_free_port
-from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
+from tests.support.tcp_proxy import find_free_port
+from tests.support.waiting import wait_until
 from visitail.clock import SystemClock
 
 
@@ -27,23 +25,8 @@ def worker_process(start_process):
     start_process("celery -A visitail.main:celery worker --pool=solo --without-mingle", "ready.")
 
 
-@pytest.fixture
-def start_smtp_sink(settings, exit_stack):
-    def start_smtp_sink():
-        mails = []
-        sink = create_smtp_sink(settings.smtp_host, settings.smtp_port, mails.append)
-        sink.start()
-        exit_stack.callback(sink.stop)
-        return mails
-
-    return start_smtp_sink
-
-
-def test_access_log_holds_no_client_ip_or_journal_url(start_process, log_path):
-    port = find_free_port()
-    start_process(f"uvicorn visitail.main:app --port={port}", "Uvicorn running")
-
-    httpx.get(f"http://{LOOPBACK_ADDRESS}:{port}/j/{'ab' * 16}", timeout=WAIT_TIMEOUT_SECONDS)
+def test_access_log_holds_no_client_ip_or_journal_url(start_api_process, log_path):
+    start_api_process().get(f"/j/{'ab' * 16}")
 
     [request_line] = re.findall(r".*GET.*", log_path.read_text())
     assert request_line.endswith('uvicorn.access: "GET /j/[token] HTTP/1.1" 404')

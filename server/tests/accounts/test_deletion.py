@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.database import read_all_rows
+from tests.support.journals import StayClient, build_photo, build_visit
 from tests.support.requests import get_error, run_concurrently
 from visitail.storage.tasks import delete_scheduled_objects
 
@@ -13,6 +15,22 @@ def test_token_of_a_deleted_account_gets_account_not_found(api_client, headers, 
     response = api_client.request(method, path, headers=headers)
 
     assert get_error(response) == (401, "account_not_found")
+
+
+def test_deletion_leaves_no_row_in_any_table(api_client, headers, context, clock):
+    receipt = {
+        "store": "app_store",
+        "productId": "visitail.pro.yearly",
+        "purchaseToken": "dev:active:1",
+    }
+    api_client.post("/entitlements/verify", headers=headers, json=receipt).raise_for_status()
+    stay = StayClient(api_client, headers, clock.get_current_time())
+    stay.share_journal(visits=[build_visit(photos=[build_photo()])])
+
+    api_client.delete("/account", headers=headers)
+    delete_scheduled_objects(context)
+
+    assert read_all_rows(context) == []
 
 
 def test_deletion_removes_the_stored_files(

@@ -1,8 +1,6 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
+from tests.support.images import decode_image
 from tests.support.requests import get_error
 from visitail.storage.tasks import delete_scheduled_objects
 
@@ -10,7 +8,7 @@ from visitail.storage.tasks import delete_scheduled_objects
 def test_logo_is_downscaled_with_its_transparency(api_client, headers, upload_logo):
     upload_logo()
 
-    logo = Image.open(BytesIO(api_client.get("/account/logo", headers=headers).content))
+    logo = decode_image(api_client.get("/account/logo", headers=headers).content)
 
     assert (logo.format, logo.size, logo.getpixel((0, 0))[3]) == ("PNG", (512, 128), 128)
 

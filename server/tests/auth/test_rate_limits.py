@@ -36,12 +36,14 @@ def test_code_entries_are_limited_by_ip(sign_in_client):
     assert get_error(response) == RATE_LIMIT_ERROR
 
 
-def test_limited_request_says_when_to_retry(sign_in_client):
+def test_limited_request_says_when_to_retry(sign_in_client, monkeypatch):
+    # The limits library reads the system time instead of the context's clock.
+    monkeypatch.setattr("time.time", lambda: 1_800_000_000.0)
     sign_in_client.request_code()
 
     response = sign_in_client.request_code()
 
-    assert response.json()["retryAfterSeconds"] == pytest.approx(600, abs=60)
+    assert response.json()["retryAfterSeconds"] == 600
 
 
 def test_signing_in_resets_the_request_count_of_the_address(sign_in_client):

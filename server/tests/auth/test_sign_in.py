@@ -2,22 +2,12 @@ import re
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
 
+from tests.support.database import read_all_rows
 from tests.support.requests import get_error, run_concurrently
 from tests.support.sign_in import EMAIL, WRONG_CODE
 from visitail.auth.codes import generate_random_code
 from visitail.auth.tasks import delete_old_sign_in_records
-from visitail.models import Base
-
-
-def read_all_rows(context):
-    with context.engine.connect() as connection:
-        return [
-            row
-            for table in Base.metadata.sorted_tables
-            for row in connection.execute(select(table))
-        ]
 
 
 def test_first_sign_in_creates_a_free_account_without_a_profile(sign_in_client):

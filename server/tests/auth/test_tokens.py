@@ -24,10 +24,7 @@ def test_token_expires_after_90_days(api_client, sign_in_client, clock):
     assert get_error(get_account(api_client, token)) == (401, "invalid_token")
 
 
-def test_refreshed_token_outlasts_the_original(
-    api_client, create_sitter, create_auth_headers, clock
-):
-    headers = create_auth_headers(create_sitter())
+def test_refreshed_token_outlasts_the_original(api_client, headers, clock):
     clock.advance_time(timedelta(days=89))
 
     token = api_client.post("/auth/refresh", headers=headers).json()["token"]

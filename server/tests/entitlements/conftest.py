@@ -43,11 +43,6 @@ def store_verifiers(store):
 
 
 @pytest.fixture
-def sitter(create_sitter):
-    return create_sitter()
-
-
-@pytest.fixture
 def send_receipt(api_client, create_auth_headers):
     def send_receipt(sitter, product_id=ProductId.YEARLY, **fields):
         receipt = {"store": "app_store", "productId": product_id, "purchaseToken": "receipt"}

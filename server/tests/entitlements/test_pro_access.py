@@ -13,12 +13,12 @@ from visitail.entitlements.stores.protocol import (
 
 
 @pytest.fixture
-def request_pro_route(app, api_client, sitter, create_auth_headers):
+def request_pro_route(app, api_client, headers):
     @app.get("/pro-only", status_code=204)
     def require_pro_sitter(_: ProSitter):
         pass
 
-    return lambda: api_client.get("/pro-only", headers=create_auth_headers(sitter))
+    return lambda: api_client.get("/pro-only", headers=headers)
 
 
 @pytest.fixture

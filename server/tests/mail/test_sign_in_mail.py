@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from aiosmtpd.controller import Controller
 
-from dev.smtp_sink import create_smtp_sink
+from dev.smtp_sink import STARTUP_TIMEOUT_SECONDS
 from tests.support.sign_in import EMAIL
 from tests.support.tcp_proxy import LOOPBACK_ADDRESS, find_free_port
 from visitail.task_queue import TemporaryTaskError
@@ -22,17 +22,18 @@ def settings_overrides():
 
 
 @pytest.fixture
-def received_mails(settings):
-    mails = []
-    sink = create_smtp_sink(LOOPBACK_ADDRESS, settings.smtp_port, mails.append)
-    sink.start()
-    yield mails
-    sink.stop()
+def received_mails(start_smtp_sink):
+    return start_smtp_sink()
 
 
 @pytest.fixture
 def rejecting_handler(settings):
-    server = Controller(RejectingHandler(), LOOPBACK_ADDRESS, settings.smtp_port)
+    server = Controller(
+        RejectingHandler(),
+        LOOPBACK_ADDRESS,
+        settings.smtp_port,
+        ready_timeout=STARTUP_TIMEOUT_SECONDS,
+    )
     server.start()
     yield server.handler
     server.stop()

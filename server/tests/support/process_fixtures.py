@@ -1,37 +1,14 @@
-"""Fixtures that run the production processes and interrupt their backends."""
+"""Fixtures that run the production processes."""
 
 import os
 import subprocess
 import sys
-from contextlib import ExitStack
-from urllib.parse import urlsplit
 
+import httpx
 import pytest
 
-from dev.backends import connect_to_maintenance_database
-from tests.support.tcp_proxy import TcpProxy
-from tests.support.waiting import wait_until
-
-
-@pytest.fixture
-def exit_stack():
-    with ExitStack() as stack:
-        yield stack
-
-
-@pytest.fixture
-def postgresql_proxy(database_url, exit_stack):
-    with connect_to_maintenance_database(database_url) as connection:
-        host, port = connection.info.host, connection.info.port
-    # For a Unix socket, libpq reports its directory as the host.
-    address = f"{host}/.s.PGSQL.{port}" if host.startswith("/") else (host, port)
-    return exit_stack.enter_context(TcpProxy(database_url, address))
-
-
-@pytest.fixture
-def redis_proxy(redis_url, exit_stack):
-    parts = urlsplit(redis_url)
-    return exit_stack.enter_context(TcpProxy(redis_url, (parts.hostname, parts.port or 6379)))
+from tests.support.tcp_proxy import LOOPBACK_ADDRESS, find_free_port
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 
 @pytest.fixture
@@ -79,3 +56,17 @@ def start_process(context, redis_proxy, log_path, exit_stack):
         assert process.poll() is None, log_path.read_text()
 
     return start_process
+
+
+@pytest.fixture
+def start_api_process(start_process, exit_stack):
+    def start_api_process():
+        """Return an HTTP client of the new process."""
+        port = find_free_port()
+        start_process(f"uvicorn visitail.main:app --port={port}", "Uvicorn running")
+        base_url = f"http://{LOOPBACK_ADDRESS}:{port}"
+        return exit_stack.enter_context(
+            httpx.Client(base_url=base_url, timeout=WAIT_TIMEOUT_SECONDS)
+        )
+
+    return start_api_process
