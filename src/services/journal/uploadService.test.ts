@@ -34,6 +34,20 @@ describe('a newer journal on the server', () => {
     expect(getSyncStatus(phone.stayId)?.phase).toBe('conflict');
   });
 
+  it('is not replaced by edits made offline', async () => {
+    const phone = await createSharedPhone();
+    phone.journalServer.snapshotsByStayId.get(phone.stayId)!.revision = 3;
+    phone.device.setOutcomes({ network: 'offline' });
+    await syncNote(phone, 'First edit');
+    await syncNote(phone, 'Second edit');
+    await syncNote(phone, 'Third edit');
+
+    phone.device.setOutcomes({ network: 'online' });
+    await syncJournals(phone.scope);
+
+    expect(getSyncStatus(phone.stayId)?.phase).toBe('conflict');
+  });
+
   it('is replaced once the conflict is resolved', async () => {
     const { scope, journalServer, stayId } = await createConflictingPhone();
 

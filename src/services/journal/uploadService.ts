@@ -26,7 +26,7 @@ function isPermanentRefusal(error: unknown): error is ApiError {
   );
 }
 
-function storeReceipt(
+function storeSnapshotReceipt(
   scope: AccountScope,
   { stayId, snapshot, snapshotHash, visits }: JournalContent,
   receipt: SnapshotReceipt
@@ -53,9 +53,12 @@ export async function sendSnapshot(
 ): Promise<'uploaded' | 'conflict' | 'rejected'> {
   const { database, apiClient: client } = scope;
   const { stayId, snapshot, snapshotHash } = content;
-  // During a conflict, an increment could overtake the server's revision without confirmation.
-  const isNewRevision =
-    snapshotHash !== journal.sentSnapshotHash && journal.conflictingRevision === null;
+  const isChanged = snapshotHash !== journal.sentSnapshotHash;
+  const hasConflict = journal.conflictingRevision !== null;
+  const isUnacknowledged =
+    journal.sentSnapshotHash !== null && journal.uploadedSnapshotHash === null;
+  // Repeated increments would let a restored backup overtake the server without confirmation.
+  const isNewRevision = isChanged && !hasConflict && !isUnacknowledged;
   const revision = isNewRevision ? journal.revision + 1 : journal.revision;
   // Stored first, because the server can apply a request whose response is lost.
   updateJournal(database, stayId, {
@@ -72,10 +75,14 @@ export async function sendSnapshot(
       body: { ...snapshot, revision },
       timeout: isSmall ? REQUEST_TIMEOUT_MS : UPLOAD_TIMEOUT_MS,
     });
-    storeReceipt(scope, content, receipt);
+    storeSnapshotReceipt(scope, content, receipt);
     return 'uploaded';
   } catch (error) {
     if (!isPermanentRefusal(error)) throw error;
+    if (error.currentRevision === revision && isUnacknowledged && !hasConflict) {
+      // The server applied the earlier request with this revision, whose response was lost.
+      return sendSnapshot(scope, { ...journal, sentSnapshotHash: null }, content);
+    }
     if (error.code === 'stale_revision') {
       updateJournal(database, stayId, { conflictingRevision: error.currentRevision });
       return 'conflict';
