@@ -2,7 +2,6 @@ import { createStore, delMany, entries, set } from 'idb-keyval';
 
 import { readBlob } from './readBlob';
 import { assertStorageAvailable, type DeviceState } from '../fakes/deviceState';
-import { isDirectlyInside } from '../fakes/filePaths';
 
 import type { RelativePath } from '@/domain/types';
 import type { FileStorage } from '@/platform/fileStorage';
@@ -32,7 +31,6 @@ export async function createBrowserFileStorage(device: DeviceState): Promise<Fil
   return {
     getFileUri,
     hasFile: (path) => urisByPath.has(path),
-    listFiles: (directory) => listPaths().filter((path) => isDirectlyInside(path, directory)),
     storeFile: async (temporaryUri, path) => storeBlob(path, await readBlob(temporaryUri)),
     writeFile: (path, content) => storeBlob(path, new Blob([content])),
     deleteFile: (path) => deleteFiles([path]),
@@ -40,7 +38,6 @@ export async function createBrowserFileStorage(device: DeviceState): Promise<Fil
       deleteFiles(listPaths().filter((path) => path.startsWith(`${directory}/`))),
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     deleteAllTemporaryFiles: async () => {},
-    renameTemporaryFile: async (uri, fileName) => `${uri}#${encodeURIComponent(fileName)}`,
     async readBase64(uri) {
       const bytes = new Uint8Array(await (await readBlob(uri)).arrayBuffer());
       return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));

@@ -15,7 +15,7 @@ export const OUTCOME_OPTIONS = {
   pdfPrinting: ['success', 'failure', 'timeout'],
 } as const;
 
-export type OutcomeName = keyof typeof OUTCOME_OPTIONS;
+type OutcomeName = keyof typeof OUTCOME_OPTIONS;
 export type Outcomes = { [Name in OutcomeName]: (typeof OUTCOME_OPTIONS)[Name][number] };
 
 export type DeviceEvent =

@@ -1,5 +1,4 @@
 import { assertStorageAvailable, type DeviceState } from './deviceState';
-import { isDirectlyInside } from './filePaths';
 
 import type { RelativePath } from '@/domain/types';
 import type { FileStorage } from '@/platform/fileStorage';
@@ -36,12 +35,11 @@ export function createMemoryFileStorage(device: DeviceState): MemoryFileStorage 
     return uri;
   }
 
-  async function moveFile(sourceUri: string, targetUri: string): Promise<string> {
+  async function storeFile(temporaryUri: string, path: RelativePath): Promise<void> {
     // Like the native call, the move completes later, which exposes a missing await.
     await Promise.resolve();
-    writeText(targetUri, readText(sourceUri));
-    if (sourceUri !== targetUri) contentsByUri.delete(sourceUri);
-    return targetUri;
+    writeText(getFileUri(path), readText(temporaryUri));
+    contentsByUri.delete(temporaryUri);
   }
 
   async function deleteFiles(uris: string[]): Promise<void> {
@@ -51,15 +49,13 @@ export function createMemoryFileStorage(device: DeviceState): MemoryFileStorage 
   return {
     getFileUri,
     hasFile: (path) => contentsByUri.has(getFileUri(path)),
-    listFiles: (directory) => listAllFiles().filter((path) => isDirectlyInside(path, directory)),
-    storeFile: async (temporaryUri, path) => void (await moveFile(temporaryUri, getFileUri(path))),
+    storeFile,
     writeFile: async (path, content) =>
       void writeText(getFileUri(path), Buffer.from(content).toString()),
     deleteFile: (path) => deleteFiles([getFileUri(path)]),
     deleteDirectory: (directory) => deleteFiles(listUris(getFileUri(`${directory}/`))),
     deleteTemporaryFile: (uri) => deleteFiles([uri]),
     deleteAllTemporaryFiles: () => deleteFiles(listUris(CACHE_URI)),
-    renameTemporaryFile: (uri, fileName) => moveFile(uri, `${uri}.renamed/${fileName}`),
     readBase64: async (uri) => Buffer.from(readText(uri)).toString('base64'),
     async createUploadBody(path) {
       const body = new FormData();

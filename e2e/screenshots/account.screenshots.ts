@@ -1,10 +1,9 @@
 import path from 'node:path';
 
-import { stubApiError } from '../support/accountSteps';
 import { API_URL } from '../support/addresses';
+import { LONGEST_BUSINESS_NAME } from '../support/reportSeeds';
 import { expect, test } from '../support/screenshotFixtures';
-
-const LONGEST_BUSINESS_NAME = 'Les Compagnons à Quatre Pattes du Plateau-Mont-Royal et Cie.';
+import { stubApiError } from '../support/stubApiError';
 
 test('sign-in', async ({ phone, page, t, usesLongestContent, saveScreenshot }) => {
   await page.route(`${API_URL}/auth/code`, (route) => route.fulfill({ status: 204 }));
@@ -80,9 +79,7 @@ test('onboarding and business profile', async ({
 
   await nameField.fill(usesLongestContent ? LONGEST_BUSINESS_NAME : 'Happy Tails Pet Care');
   await phone.pressButton(t('account.profile.addLogo'));
-  await phone.pickFiles(t('account.profile.chooseLogo'), [
-    path.resolve('dev/demo/photos/logo.png'),
-  ]);
+  await phone.pickFiles(t('photos.chooseFromLibrary'), [path.resolve('dev/demo/photos/logo.png')]);
   await expect(phone.getButton(t('account.profile.changeLogo'))).toBeEnabled();
   await phone.pressButton(t('common.continue'));
   await phone.openTab(t('settings.title'));

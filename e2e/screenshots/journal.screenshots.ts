@@ -3,14 +3,18 @@ import type { TFunction } from 'i18next';
 
 import { getClientSeeds } from './clientSeeds';
 import type { Phone } from '../support/Phone';
-import { stubApiError } from '../support/accountSteps';
 import { API_URL } from '../support/addresses';
 import { copyJournalLink, revokeJournal } from '../support/journalActions';
 import { expect, test as baseTest } from '../support/screenshotFixtures';
+import { openStay } from '../support/stayActions';
+import { stubApiError } from '../support/stubApiError';
 
 import { HOUR_MS } from '@/domain/time';
 
-type OpenStay = (account?: Parameters<Phone['signIn']>[0], stay?: StaySeed) => Promise<void>;
+type SignInAndOpenStay = (
+  account?: Parameters<Phone['signIn']>[0],
+  stay?: StaySeed
+) => Promise<void>;
 
 const VISIT: VisitSeed = {
   start: [-1, 18, 58],
@@ -20,8 +24,8 @@ const VISIT: VisitSeed = {
   isCardSent: true,
 };
 
-const test = baseTest.extend<{ openStay: OpenStay }>({
-  openStay: ({ phone, t, usesLongestContent }, provideFixture) =>
+const test = baseTest.extend<{ signInAndOpenStay: SignInAndOpenStay }>({
+  signInAndOpenStay: ({ phone, t, usesLongestContent }, provideFixture) =>
     provideFixture(async (account, stay) => {
       const [client] = getClientSeeds(usesLongestContent);
       const stays: StaySeed[] = [{ dayOffsets: [-2, 5], visits: [VISIT], ...stay }];
@@ -43,8 +47,8 @@ async function shareJournal(phone: Phone, t: TFunction): Promise<void> {
   await expect(phone.getText(t('journal.shareSheet.copied'))).toBeHidden();
 }
 
-test('sharing and revoking', async ({ phone, page, t, openStay, saveScreenshot }) => {
-  await openStay();
+test('sharing and revoking', async ({ phone, page, t, signInAndOpenStay, saveScreenshot }) => {
+  await signInAndOpenStay();
   await saveScreenshot('sharing-not-shared');
 
   await phone.setOutcomes({ network: 'slow' });
@@ -54,7 +58,7 @@ test('sharing and revoking', async ({ phone, page, t, openStay, saveScreenshot }
   await expect(phone.getButton(t('journal.shareSheet.copy'))).toBeVisible();
   await saveScreenshot('sharing-sheet');
 
-  await phone.pressButton(t('journal.shareSheet.otherApp'));
+  await phone.pressButton(t('common.shareWithApp'));
   await phone.pressButton('Return to Visitail');
   const url = (await phone.waitForEvent('text_shared')).text.split(' ').at(-1);
   await page.request.post(`${url}/views`, { failOnStatusCode: true });
@@ -80,8 +84,8 @@ test('sharing and revoking', async ({ phone, page, t, openStay, saveScreenshot }
   await saveScreenshot('sharing-unconfirmed');
 });
 
-test('pending uploads', async ({ phone, page, t, openStay, saveScreenshot }) => {
-  await openStay();
+test('pending uploads', async ({ phone, page, t, signInAndOpenStay, saveScreenshot }) => {
+  await signInAndOpenStay();
   await page.route(`${API_URL}/photos/*`, (route) => route.abort());
   await page.route(`${API_URL}/photos/*`, (route) => route.continue(), { times: 1 });
   await shareJournal(phone, t);
@@ -95,13 +99,13 @@ test('pending uploads', async ({ phone, page, t, openStay, saveScreenshot }) => 
   // The request stays in flight.
   await page.route(`${API_URL}/photos/*`, () => {});
   await phone.launchApp();
-  await page.getByRole('button', { name: t('today.openStay', { pets: 'Miso' }) }).click();
+  await openStay(phone, 'Miso', t);
   await expect(phone.getText(t('journal.sync.uploading'))).toBeVisible();
   await saveScreenshot('sync-uploading');
 });
 
-test('failures', async ({ phone, t, openStay, saveScreenshot }) => {
-  await openStay({}, { visits: [{ ...VISIT, hasMissingPhoto: true }] });
+test('failures', async ({ phone, t, signInAndOpenStay, saveScreenshot }) => {
+  await signInAndOpenStay({}, { visits: [{ ...VISIT, hasMissingPhoto: true }] });
   await shareJournal(phone, t);
   await expect(phone.getText(t('journal.sync.failedPhotos', { count: 1 }))).toBeVisible();
   await saveScreenshot('sync-failed');
@@ -122,8 +126,8 @@ test('failures', async ({ phone, t, openStay, saveScreenshot }) => {
   await saveScreenshot('sync-today-conflict');
 });
 
-test('the end of Pro', async ({ phone, page, t, openStay, saveScreenshot }) => {
-  await openStay(getYearlyPlan(24 * HOUR_MS));
+test('the end of Pro', async ({ phone, page, t, signInAndOpenStay, saveScreenshot }) => {
+  await signInAndOpenStay(getYearlyPlan(24 * HOUR_MS));
   await shareJournal(phone, t);
   await page.route(/\/(account|auth\/refresh)$/, async (route) => {
     const response = await route.fetch();
@@ -139,7 +143,7 @@ test('the end of Pro', async ({ phone, page, t, openStay, saveScreenshot }) => {
   await expect(phone.getButton(t('journal.renewPro'))).toBeVisible();
   await saveScreenshot('sync-today-paused');
 
-  await page.getByRole('button', { name: t('today.openStay', { pets: 'Miso' }) }).click();
+  await openStay(phone, 'Miso', t);
   await saveScreenshot('sync-paused');
 
   await phone.pressButton(t('common.back'));
@@ -154,17 +158,17 @@ test('the end of Pro', async ({ phone, page, t, openStay, saveScreenshot }) => {
   await saveScreenshot('sync-today-revocation-pending');
 });
 
-test('the Free plan', async ({ openStay, saveScreenshot }) => {
-  await openStay({ plan: 'free' });
+test('the Free plan', async ({ signInAndOpenStay, saveScreenshot }) => {
+  await signInAndOpenStay({ plan: 'free' });
   await saveScreenshot('sharing-locked');
 });
 
-test('an expired plan', async ({ openStay, saveScreenshot }) => {
-  await openStay(getYearlyPlan(-HOUR_MS));
+test('an expired plan', async ({ signInAndOpenStay, saveScreenshot }) => {
+  await signInAndOpenStay(getYearlyPlan(-HOUR_MS));
   await saveScreenshot('sharing-pro-expired');
 });
 
-test('an old stay', async ({ openStay, saveScreenshot }) => {
-  await openStay({}, { dayOffsets: [-9, -6], visits: [{ ...VISIT, start: [-7, 9, 0] }] });
+test('an old stay', async ({ signInAndOpenStay, saveScreenshot }) => {
+  await signInAndOpenStay({}, { dayOffsets: [-9, -6], visits: [{ ...VISIT, start: [-7, 9, 0] }] });
   await saveScreenshot('sharing-closed');
 });

@@ -6,7 +6,6 @@ import {
   openLatestVisit,
   openSeededStay,
   readCardFile,
-  saveOutputFile,
   type Branding,
 } from '../support/reportCards';
 import {
@@ -17,6 +16,7 @@ import {
   LONGEST_NOTES,
   SIX_PHOTOS,
 } from '../support/reportSeeds';
+import { saveOutputFile } from '../support/saveOutputFile';
 import { test } from '../support/screenshotFixtures';
 
 import { ACCENT_COLORS, LANGUAGES } from '@/domain/types';
@@ -73,7 +73,7 @@ test('card preview', async ({ phone, t, usesLongestContent, saveScreenshot }) =>
   await saveScreenshot('card-preview-denied');
 
   await phone.pressButton(t('common.notNow'));
-  await phone.pressButton(t('card.share'));
+  await phone.pressButton(t('common.shareWithApp'));
   await phone.pressButton('Return to Visitail');
   await saveScreenshot('card-preview-sent');
 });

@@ -32,7 +32,7 @@ test('reminders', async ({ phone, t, saveScreenshot }) => {
       },
     ],
   });
-  await expect(phone.getButton(t('today.overdue.action'))).toBeVisible();
+  await expect(phone.getButton(t('visit.overdue.action'))).toBeVisible();
   await saveScreenshot('today-reminders');
 });
 

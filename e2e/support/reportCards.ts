@@ -1,8 +1,7 @@
 import type { ClientSeed } from '@dev/data/seedTypes';
 import { expect, type Locator } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import type { Phone } from './Phone';
 import { API_URL } from './addresses';
@@ -66,10 +65,4 @@ export function getCardImage({ page }: Phone, t: TFunction = getTranslator('en')
 
 export async function readCardFile(phone: Phone, t?: TFunction): Promise<Buffer> {
   return phone.readFile((await getCardImage(phone, t).getAttribute('src'))!);
-}
-
-export function saveOutputFile(relativePath: string, content: Buffer): void {
-  const outputPath = path.join('screenshots', relativePath);
-  mkdirSync(path.dirname(outputPath), { recursive: true });
-  writeFileSync(outputPath, content);
 }

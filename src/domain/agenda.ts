@@ -1,5 +1,6 @@
 import { countVisitsDueOn } from './staySchedule';
 import { getStayEndInstant, getStayStatus } from './stayStatus';
+import { sumValues } from './sumValues';
 import { HOUR_MS, toLocalDate, toWallClockTime } from './time';
 import type { EpochMs, Stay, StayDetails, StayStatus, Visit } from './types';
 import { getVisitStart } from './visitTimes';
@@ -125,7 +126,7 @@ export function buildAgenda(records: AgendaRecords, currentTime: EpochMs): Agend
     ),
     unsentCards: joinStays(records.visitsWithUnsentCard, records.stays),
     sections: sections.filter((section) => section.stays.length > 0),
-    finishedVisitCount: stays.reduce((sum, stay) => sum + stay.finishedVisits.length, 0),
-    expectedVisitCount: stays.reduce((sum, stay) => sum + stay.expectedVisitCount, 0),
+    finishedVisitCount: sumValues(stays.map((stay) => stay.finishedVisits.length)),
+    expectedVisitCount: sumValues(stays.map((stay) => stay.expectedVisitCount)),
   };
 }

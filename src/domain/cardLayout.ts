@@ -12,7 +12,7 @@ export const MAX_PHOTO_GAP = 4;
 const TWO_PHOTO_ROWS_HEIGHT = 2 * MIN_PHOTO_HEIGHT + MAX_PHOTO_GAP;
 const MAX_PREFERRED_ROW_PHOTO_COUNT = 4;
 
-export interface CardDensity {
+interface CardDensity {
   margin: number;
   gap: number;
   logoHeight: number;

@@ -2,7 +2,7 @@ import type { Journal } from './journal';
 import type { SyncState } from './types';
 
 /** `waiting` follows a temporary failure. `failed` is permanent, with nothing else to upload. */
-export type SyncPhase = 'upToDate' | 'uploading' | 'waiting' | 'paused' | 'conflict' | 'failed';
+type SyncPhase = 'upToDate' | 'uploading' | 'waiting' | 'paused' | 'conflict' | 'failed';
 
 export interface JournalSyncStatus {
   phase: SyncPhase;

@@ -1,6 +1,5 @@
-import { getStayEndInstant } from './stayStatus';
+import { getLastStayDate } from './stayStatus';
 import { sumValues } from './sumValues';
-import { toLocalDate } from './time';
 import type { LocalDate, Stay, VisitDetails } from './types';
 import { getVisitDate } from './visitTimes';
 
@@ -32,9 +31,7 @@ function listVisitDates(visits: VisitDetails[]): LocalDate[] {
 
 /** Returns the stay's dates, up to the day on which it was ended, and covering every visit. */
 export function getStayDateRange(stay: Stay, visits: VisitDetails[]): DateRange {
-  const isEndedEarly = stay.endedAt !== null && stay.endedAt < stay.scheduledEndAt;
-  const endDate = isEndedEarly ? toLocalDate(getStayEndInstant(stay)) : stay.endDate;
-  return getDateRange([stay.startDate, endDate, ...listVisitDates(visits)]);
+  return getDateRange([stay.startDate, getLastStayDate(stay), ...listVisitDates(visits)]);
 }
 
 /** Returns the visits by day. A day that alone exceeds the photo limit is returned by visit. */

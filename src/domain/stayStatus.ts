@@ -15,3 +15,9 @@ export function getStayStatus(stay: Stay, hasVisits: boolean, currentTime: Epoch
   if (hasVisits || toLocalDate(currentTime) >= stay.startDate) return 'active';
   return 'planned';
 }
+
+/** "End stay" can end a stay before its `endDate`. */
+export function getLastStayDate(stay: Stay): LocalDate {
+  const endedDate = stay.endedAt === null ? stay.endDate : toLocalDate(stay.endedAt);
+  return endedDate < stay.endDate ? endedDate : stay.endDate;
+}

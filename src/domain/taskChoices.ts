@@ -1,4 +1,11 @@
-import { createCustomTask, getTaskKind, TASK_CODES, type TaskCode, type TaskKind } from './tasks';
+import {
+  createCustomTask,
+  getTaskKind,
+  listCustomTasks,
+  TASK_CODES,
+  type TaskCode,
+  type TaskKind,
+} from './tasks';
 import { countCharacters, normalizeLine, toSearchKey } from './text';
 import type { Species } from './types';
 
@@ -44,10 +51,6 @@ export interface TaskChoices {
   hiddenTasks: string[];
   /** What "Same as last visit" selects. */
   repeatableTasks: string[];
-}
-
-export function listCustomTasks(tasks: string[]): string[] {
-  return [...new Set(tasks)].filter((task) => getTaskKind(task) === 'custom');
 }
 
 function listSpeciesTasks(species: Species[]): TaskCode[] {

@@ -27,3 +27,7 @@ export function getCustomTaskLabel(task: string): string {
 export function getTaskKind(task: string): TaskKind {
   return TASK_CODES.find((code) => code === task) ?? 'custom';
 }
+
+export function listCustomTasks(tasks: string[]): string[] {
+  return [...new Set(tasks)].filter((task) => getTaskKind(task) === 'custom');
+}

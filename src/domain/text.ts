@@ -51,3 +51,8 @@ export function filterBySearch<Item extends { searchKey: string }>(
 export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
+
+/** Joins the labels that are neither null nor empty with a middle dot. */
+export function joinLabels(labels: (string | null)[]): string {
+  return labels.filter(Boolean).join(' · ');
+}

@@ -1,4 +1,4 @@
-import { getStayEndInstant } from './stayStatus';
+import { getLastStayDate, getStayEndInstant } from './stayStatus';
 import {
   addLocalDays,
   getUtcOffsetMinutes,
@@ -10,7 +10,7 @@ import {
   type WallClockTime,
   type ZonedTime,
 } from './time';
-import type { EpochMs, LocalDate, Stay, TimeSource, Visit } from './types';
+import type { EpochMs, Stay, TimeSource, Visit } from './types';
 import { getVisitEnd, getVisitStart } from './visitTimes';
 
 const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
@@ -32,12 +32,6 @@ export interface PeriodError {
   code: 'in_future' | 'end_before_start' | 'outside_stay' | 'overlap';
 }
 
-/** "End stay" can end a stay before its `endDate`. */
-export function getLastVisitDate(stay: Stay): LocalDate {
-  const endedDate = stay.endedAt === null ? stay.endDate : toLocalDate(stay.endedAt);
-  return endedDate < stay.endDate ? endedDate : stay.endDate;
-}
-
 /** Returns the times of `visit`, with a likely value for each one that is not known. */
 export function suggestPeriod(
   stay: Stay,
@@ -46,7 +40,7 @@ export function suggestPeriod(
 ): EnteredPeriod {
   if (!visit) {
     const hasStayEnded = currentTime >= getStayEndInstant(stay);
-    const lastNoon = toInstant({ date: getLastVisitDate(stay), hours: 12, minutes: 0 });
+    const lastNoon = toInstant({ date: getLastStayDate(stay), hours: 12, minutes: 0 });
     const endedAt = hasStayEnded ? Math.min(lastNoon, currentTime) : currentTime;
     return {
       start: toWallClockTime(toDeviceTime(endedAt - DEFAULT_DURATION_MS)),
@@ -104,7 +98,7 @@ export function findPeriodError(
   visit: Visit | null,
   currentTime: EpochMs
 ): PeriodError | null {
-  const lastDate = getLastVisitDate(stay);
+  const lastDate = getLastStayDate(stay);
 
   if (visit?.startTimeSource !== 'captured') {
     if (start.instant > currentTime) return createFutureError('start', start, currentTime);

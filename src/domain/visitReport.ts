@@ -1,4 +1,5 @@
 import type { TaskKind } from './tasks';
+import { joinLabels } from './text';
 import type { LocalDate, MedicationOutcome } from './types';
 
 export interface ReportTask {
@@ -36,11 +37,6 @@ export interface VisitReport {
   tasks: ReportTask[];
   medications: ReportMedication[];
   note: string;
-}
-
-/** Joins the labels that are neither null nor empty with a middle dot. */
-export function joinLabels(labels: (string | null)[]): string {
-  return labels.filter(Boolean).join(' · ');
 }
 
 export function joinNoteLines(note: string): string {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/apiError';
 
-/** Returns the function that words a failure for which a screen has no message of its own. */
+/** Returns the function that maps an error to its default user-facing message. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
 

@@ -3,7 +3,7 @@ import { TabNavigator } from './TabNavigator';
 
 import { useAccountSync } from '@/hooks/account/useAccountSync';
 import { usePurchaseSync } from '@/hooks/billing/usePurchaseSync';
-import { useFileCleanup } from '@/hooks/client/useFileCleanup';
+import { useDeletedClientPurge } from '@/hooks/client/useDeletedClientPurge';
 import { useJournalSync } from '@/hooks/journal/useJournalSync';
 import { useSitter } from '@/hooks/useSitter';
 import { useVisitRecovery } from '@/hooks/visit/useVisitRecovery';
@@ -29,7 +29,7 @@ export function SignedInNavigator() {
   usePurchaseSync();
   useJournalSync();
   useVisitRecovery();
-  useFileCleanup();
+  useDeletedClientPurge();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

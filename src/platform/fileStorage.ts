@@ -4,8 +4,6 @@ import type { RelativePath } from '@/domain/types';
 export interface FileStorage {
   getFileUri(path: RelativePath): string;
   hasFile(path: RelativePath): boolean;
-  /** Returns the paths of the files directly inside `directory`; none if it does not exist. */
-  listFiles(directory: RelativePath): RelativePath[];
   /** Moves a temporary file to `path`, creating its directories. */
   storeFile(temporaryUri: string, path: RelativePath): Promise<void>;
   writeFile(path: RelativePath, content: Uint8Array<ArrayBuffer>): Promise<void>;
@@ -15,8 +13,6 @@ export interface FileStorage {
   deleteTemporaryFile(temporaryUri: string): Promise<void>;
   /** Removes the cards, PDFs and photo copies that remain in the cache. */
   deleteAllTemporaryFiles(): Promise<void>;
-  /** Returns the file's new URI, which ends in `fileName`. */
-  renameTemporaryFile(temporaryUri: string, fileName: string): Promise<string>;
   readBase64(uri: string): Promise<string>;
   /** Returns a multipart body whose `file` field is the stored file. */
   createUploadBody(path: RelativePath, mimeType: string): Promise<FormData>;

@@ -1,6 +1,6 @@
 import type { EpochMs } from '@/domain/types';
 
-export interface Coordinates {
+interface Coordinates {
   lat: number;
   lng: number;
 }
@@ -10,7 +10,7 @@ export interface LocationFix extends Coordinates {
   capturedAt: EpochMs;
 }
 
-export interface Address {
+interface Address {
   /** Without the house number. */
   street: string | null;
   town: string | null;

@@ -17,7 +17,7 @@ export interface SmsMessage {
 }
 
 /** Android always reports `unknown`. `unavailable` means that the composer could not open. */
-export type SmsOutcome = 'sent' | 'cancelled' | 'unknown' | 'unavailable';
+type SmsOutcome = 'sent' | 'cancelled' | 'unknown' | 'unavailable';
 
 export interface SmsComposer {
   composeMessage(message: SmsMessage): Promise<SmsOutcome>;

@@ -12,9 +12,9 @@ interface ToastControls {
 
 const ToastContext = createContext<ToastControls | null>(null);
 
-function getDurationMs({ action, tone }: ToastOptions): number {
-  const needsAttention = action !== undefined || tone === 'danger' || tone === 'warning';
-  return needsAttention ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+function getDurationMs({ tone }: ToastOptions): number {
+  const isFailure = tone === 'danger' || tone === 'warning';
+  return isFailure ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -30,7 +30,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={controls}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} onClose={() => setToast(null)} />}
+      {toast && <Toast key={toast.message} {...toast} />}
     </ToastContext>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,13 +10,12 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'accent', icon, style }: BadgeProps) {
+export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
   const { tones } = useTheme();
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="caption" weight="bold" tone={tone} style={styles.label}>

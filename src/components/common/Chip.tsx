@@ -10,36 +10,16 @@ import { useTheme } from '@/providers/ThemeProvider';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  icon?: IconName;
-  /** When defined, the chip is a checkbox instead of a button. */
-  isSelected?: boolean;
-  disabled?: boolean;
-  'aria-label'?: string;
+  icon: IconName;
 }
 
-export function Chip({
-  label,
-  icon,
-  isSelected,
-  'aria-label': accessibilityLabel = label,
-  ...touchableProps
-}: ChipProps) {
-  const { colors, tones } = useTheme();
-  const { text, fill, border } = isSelected
-    ? tones.accent
-    : { ...tones.neutral, text: colors.text };
-
+export function Chip({ label, icon, onPress }: ChipProps) {
+  const { fill, border } = useTheme().tones.neutral;
   return (
-    <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={accessibilityLabel}
-      aria-checked={isSelected}
-      style={styles.target}
-      {...touchableProps}
-    >
+    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
       <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>
-        {icon && <Icon name={icon} size={16} color={text} />}
-        <Text variant="detail" weight="bold" color={text} style={styles.label}>
+        <Icon name={icon} size={16} />
+        <Text variant="detail" weight="bold" style={styles.label}>
           {label}
         </Text>
       </View>

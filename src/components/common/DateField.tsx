@@ -9,7 +9,6 @@ import { formatDate } from '@/i18n/formatters';
 interface DateFieldProps extends FieldProps {
   value: LocalDate;
   onChange: (value: LocalDate) => void;
-  disabled?: boolean;
 }
 
 export function DateField({ value, onChange, ...fieldProps }: DateFieldProps) {

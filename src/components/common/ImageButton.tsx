@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,26 +11,15 @@ interface ImageButtonProps {
   'aria-label': string;
   onPress: () => void;
   isLoading?: boolean;
-  style?: StyleProp<ViewStyle>;
   /** A PetAvatar or a BusinessLogo. */
   children: ReactNode;
 }
 
 /** Adds a camera badge to an image that the sitter can replace. */
-export function ImageButton({
-  isLoading = false,
-  style,
-  children,
-  ...touchableProps
-}: ImageButtonProps) {
+export function ImageButton({ isLoading = false, children, ...touchableProps }: ImageButtonProps) {
   const { colors } = useTheme();
   return (
-    <Touchable
-      aria-busy={isLoading}
-      disabled={isLoading}
-      style={[styles.button, style]}
-      {...touchableProps}
-    >
+    <Touchable aria-busy={isLoading} disabled={isLoading} style={styles.button} {...touchableProps}>
       {children}
       <View style={[styles.badge, { backgroundColor: colors.text, borderColor: colors.surface }]}>
         {isLoading ? (

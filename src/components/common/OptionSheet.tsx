@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet, type SheetProps } from './BottomSheet';
@@ -13,7 +12,6 @@ interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string;
-  leading?: ReactNode;
 }
 
 interface OptionSheetProps<Value> extends SheetProps {
@@ -54,7 +52,6 @@ export function OptionSheet<Value extends string | number>({
               onPress={() => handleSelect(option.value)}
               style={[styles.option, isSelected ? selectedColors : { borderColor: colors.divider }]}
             >
-              {option.leading}
               <RowLabel label={option.label} description={option.description} />
               <Icon
                 name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -13,16 +13,9 @@ export interface PressableFieldProps extends FieldProps {
   icon: IconName;
   value: string;
   onPress: () => void;
-  disabled?: boolean;
 }
 
-export function PressableField({
-  icon,
-  value,
-  onPress,
-  disabled,
-  ...fieldProps
-}: PressableFieldProps) {
+export function PressableField({ icon, value, onPress, ...fieldProps }: PressableFieldProps) {
   const { colors, tones } = useTheme();
   const borderColor = fieldProps.error ? tones.danger.text : colors.controlBorder;
 
@@ -35,7 +28,6 @@ export function PressableField({
     <FormField {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}, ${value}`}
-        disabled={disabled}
         onPress={handlePress}
         style={[styles.box, { backgroundColor: colors.surface, borderColor }]}
       >
@@ -43,7 +35,7 @@ export function PressableField({
         <Text weight="semiBold" style={styles.value}>
           {value}
         </Text>
-        <Icon name={disabled ? 'lock-closed' : 'chevron-down'} size={16} tone="secondary" />
+        <Icon name="chevron-down" size={16} tone="secondary" />
       </Touchable>
     </FormField>
   );

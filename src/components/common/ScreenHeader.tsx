@@ -14,7 +14,7 @@ export const MAX_HEADER_FONT_SCALE = 1.4;
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
-  leftAction?: 'back' | 'close' | 'none';
+  leftAction?: 'back' | 'close';
   /** Defaults to leaving the screen. */
   onBack?: () => void;
   rightAction?: ReactNode;

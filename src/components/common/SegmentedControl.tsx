@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FormField, type FieldProps } from './FormField';
@@ -13,8 +12,6 @@ interface Segment<Value> {
   value: Value;
   label: string;
   icon?: IconName;
-  /** Artwork shown before the label. */
-  leading?: ReactNode;
 }
 
 interface SegmentedControlProps<Value> extends FieldProps {
@@ -48,7 +45,6 @@ export function SegmentedControl<Value extends string | number>({
               onPress={() => onChange(option.value)}
               style={[styles.segment, { backgroundColor: fill, borderColor: border }]}
             >
-              {option.leading}
               {option.icon && <Icon name={option.icon} size={18} color={text} />}
               <Text variant="label" align="center" color={text} style={styles.label}>
                 {option.label}

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -17,7 +16,6 @@ interface SettingsRowProps {
   label: string;
   description?: string;
   value?: string;
-  accessory?: ReactNode;
   hasChevron?: boolean;
   disabled?: boolean;
   onPress?: PressHandler;
@@ -29,7 +27,6 @@ export function SettingsRow({
   label,
   description,
   value,
-  accessory,
   hasChevron = true,
   disabled,
   onPress,
@@ -45,7 +42,6 @@ export function SettingsRow({
         value={value}
         tone={tone === 'danger' ? 'danger' : 'primary'}
       />
-      {accessory}
     </>
   );
 

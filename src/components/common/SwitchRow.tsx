@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { IconName } from './Icon';
@@ -26,19 +26,10 @@ interface SwitchRowProps {
   tone?: Tone;
   value: boolean;
   onChange: (value: boolean) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The whole row is the switch: one touch target and one screen reader element. */
-export function SwitchRow({
-  label,
-  description,
-  icon,
-  tone,
-  value,
-  onChange,
-  style,
-}: SwitchRowProps) {
+export function SwitchRow({ label, description, icon, tone, value, onChange }: SwitchRowProps) {
   const { colors } = useTheme();
   const trackColors = value
     ? { backgroundColor: colors.accentFill, borderColor: colors.accentFill }
@@ -55,7 +46,7 @@ export function SwitchRow({
       aria-checked={value}
       accessibilityHint={description}
       onPress={() => onChange(!value)}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       {icon && <IconTile icon={icon} tone={tone} />}
       <RowLabel label={label} description={description} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FormField, type FieldProps } from './FormField';
 import { Icon, type IconName } from './Icon';
@@ -17,7 +17,6 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   trailing?: ReactNode;
   /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
   characterLimit?: number;
-  inputStyle?: StyleProp<TextStyle>;
 }
 
 export function TextField({
@@ -30,7 +29,6 @@ export function TextField({
   leading,
   trailing,
   characterLimit,
-  inputStyle,
   onFocus,
   onBlur,
   ...inputProps
@@ -75,7 +73,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputStyle]}
+          style={styles.input}
           {...inputProps}
         />
         {trailing}

@@ -13,7 +13,6 @@ type TimeOfDay = Pick<WallClockTime, 'hours' | 'minutes'>;
 interface TimeFieldProps extends FieldProps {
   value: TimeOfDay;
   onChange: (value: TimeOfDay) => void;
-  disabled?: boolean;
 }
 
 export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps) {

@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from './Banner';
 import { SlideInView } from './SlideInView';
-import type { LabeledAction } from './useGuardedPress';
 
 import { BORDER_WIDTH, PAGE_MARGIN, SPACING, type Tone } from '@/config/theme';
 import { useTheme } from '@/providers/ThemeProvider';
@@ -14,36 +13,22 @@ const TOP_OFFSET = 64;
 export interface ToastOptions {
   message: string;
   tone?: Tone;
-  action?: LabeledAction;
 }
 
-interface ToastProps extends ToastOptions {
-  onClose: () => void;
-}
-
-export function Toast({ message, tone = 'success', action, onClose }: ToastProps) {
+export function Toast({ message, tone = 'success' }: ToastOptions) {
   const { tones, shadows } = useTheme();
   const insets = useSafeAreaInsets();
-
-  function handleActionPress() {
-    onClose();
-    return action?.onPress();
-  }
 
   return (
     <SlideInView
       role="status"
       initialOffset={-SPACING.xl}
-      style={[
-        styles.toast,
-        { top: insets.top + TOP_OFFSET, pointerEvents: action ? 'auto' : 'none' },
-      ]}
+      style={[styles.toast, { top: insets.top + TOP_OFFSET }]}
     >
       <Banner
         isAnnounced
         message={message}
         tone={tone}
-        action={action && { label: action.label, onPress: handleActionPress }}
         style={[styles.banner, { borderColor: tones[tone].border, boxShadow: shadows.overlay }]}
       />
     </SlideInView>
@@ -51,6 +36,6 @@ export function Toast({ message, tone = 'success', action, onClose }: ToastProps
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN },
+  toast: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN, pointerEvents: 'none' },
   banner: { borderWidth: BORDER_WIDTH },
 });

@@ -46,14 +46,14 @@ export function ShareLinkSheet({ link, client, ...sheetProps }: ShareLinkSheetPr
           label: t(`journal.shareSheet.${client.channel}`),
           description: t('journal.shareSheet.recipient', {
             ownerName: client.ownerName,
-            language: t(`journal.shareSheet.languages.${client.lang}`),
+            inLanguage: t(`common.inLanguage.${client.lang}`),
           }),
           onPress: () => deliverLink({ stayId, destination: 'client_channel' }),
         },
         {
           icon: 'share-outline',
           tone: 'info',
-          label: t('journal.shareSheet.otherApp'),
+          label: t('common.shareWithApp'),
           onPress: () => deliverLink({ stayId, destination: 'share_sheet' }),
         },
         {

@@ -6,7 +6,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/config/theme';
 import { countPhotos, type PdfPart } from '@/domain/pdfParts';
-import { joinLabels } from '@/domain/visitReport';
+import { joinLabels } from '@/domain/text';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
 import { formatDateRange } from '@/i18n/formatters';
 

@@ -9,6 +9,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { StoredImage } from '@/components/common/StoredImage';
+import { scaleToFit } from '@/domain/geometry';
 import type { Photo } from '@/domain/types';
 
 const MAX_SCALE = 4;
@@ -39,9 +40,7 @@ export function ZoomablePhoto({
   onZoomChange,
 }: ZoomablePhotoProps) {
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
-  const fitScale = Math.min(width / photo.width, height / photo.height);
-  const fittedWidth = photo.width * fitScale;
-  const fittedHeight = photo.height * fitScale;
+  const { width: fittedWidth, height: fittedHeight } = scaleToFit(photo, { width, height });
 
   function clampTransform(scale: number, x: number, y: number) {
     'worklet';

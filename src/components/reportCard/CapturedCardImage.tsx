@@ -7,7 +7,7 @@ import { RADII, SPACING } from '@/config/theme';
 import type { CardContent } from '@/domain/cardContent';
 import { CARD_HEIGHT, CARD_WIDTH } from '@/domain/cardLayout';
 import { scaleToFit, type Size } from '@/domain/geometry';
-import { joinLabels } from '@/domain/visitReport';
+import { joinLabels } from '@/domain/text';
 import { useTheme } from '@/providers/ThemeProvider';
 
 const CARD_SIZE: Size = { width: CARD_WIDTH, height: CARD_HEIGHT };

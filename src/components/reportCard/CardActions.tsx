@@ -3,20 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSentStatus } from './CardSentStatus';
+import { CHANNEL_ICONS } from '../client/channelIcons';
 
 import { Button } from '@/components/common/Button';
-import type { IconName } from '@/components/common/Icon';
 import { SPACING } from '@/config/theme';
 import { truncateName } from '@/domain/shortenNames';
-import type { Channel, Client, Visit } from '@/domain/types';
+import type { Client, Visit } from '@/domain/types';
 import type { CardDelivery } from '@/hooks/reportCard/useCardDelivery';
 import type { ScreenProps } from '@/navigation/routes';
 
 const MAX_BUTTON_NAME_LENGTH = 16;
-const CHANNEL_ICONS: Record<Channel, IconName> = {
-  sms: 'chatbubble-outline',
-  whatsapp: 'logo-whatsapp',
-};
 
 interface CardActionsProps {
   visit: Visit;

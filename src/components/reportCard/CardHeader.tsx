@@ -6,7 +6,7 @@ import { useCardMetrics } from './CardMetricsContext';
 import { CardText } from './CardText';
 
 import type { CardContent } from '@/domain/cardContent';
-import { joinLabels } from '@/domain/visitReport';
+import { joinLabels } from '@/domain/text';
 import type { CardFit } from '@/hooks/reportCard/useCardFit';
 import { useTheme } from '@/providers/ThemeProvider';
 

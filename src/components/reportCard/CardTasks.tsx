@@ -7,8 +7,8 @@ import { TASK_ICONS } from '@/config/taskCatalog';
 import type { ToneColors } from '@/config/theme';
 import type { CardContent } from '@/domain/cardContent';
 import { shortenNames } from '@/domain/shortenNames';
+import { joinLabels } from '@/domain/text';
 import type { MedicationOutcome } from '@/domain/types';
-import { joinLabels } from '@/domain/visitReport';
 import { useTheme } from '@/providers/ThemeProvider';
 
 const OUTCOME_ICONS: Record<MedicationOutcome, CardIconName> = {

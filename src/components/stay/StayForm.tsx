@@ -15,7 +15,7 @@ import { Stepper } from '@/components/common/Stepper';
 import { MAX_STAY_DAYS, MAX_VISITS_PER_DAY } from '@/config/limits';
 import type { StayFormValues } from '@/domain/stayForm';
 import { countScheduledVisits, countStayDays } from '@/domain/staySchedule';
-import { preventLineBreaks } from '@/domain/text';
+import { joinLabels, preventLineBreaks } from '@/domain/text';
 import { getLaterDate } from '@/domain/time';
 import type { LocalDate } from '@/domain/types';
 import { useStayForm } from '@/hooks/stay/useStayForm';
@@ -101,7 +101,7 @@ export function StayForm({ records, header, isNewClient }: StayFormProps) {
       <Card>
         <Stepper
           label={t('stays.form.visitsPerDay')}
-          description={totals.map(preventLineBreaks).join(' · ')}
+          description={joinLabels(totals.map(preventLineBreaks))}
           value={values.visitsPerDay}
           min={1}
           max={MAX_VISITS_PER_DAY}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/common/ActionSheet';
-import { IconButton } from '@/components/common/IconButton';
+import { MenuButton } from '../common/MenuButton';
+
+import type { SheetAction } from '@/components/common/ActionSheet';
 import type { StayStatus } from '@/domain/types';
 import { useStayActions } from '@/hooks/stay/useStayActions';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
@@ -20,7 +20,6 @@ export function StayMenu({ overview, status }: StayMenuProps) {
   const { language } = useInterfaceLocale();
   const navigation = useNavigation();
   const { confirmEndStay, confirmDeleteStay } = useStayActions(overview);
-  const [isVisible, setIsVisible] = useState(false);
   const { id: stayId, clientId, startDate, endDate } = overview.stay;
 
   const actions: SheetAction[] = [
@@ -57,19 +56,10 @@ export function StayMenu({ overview, status }: StayMenuProps) {
   });
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        aria-label={t('common.moreActions')}
-        onPress={() => setIsVisible(true)}
-      />
-      <ActionSheet
-        isVisible={isVisible}
-        title={formatPetNames(overview.pets, language)}
-        subtitle={formatDateRange(startDate, endDate, language)}
-        actions={actions}
-        onClose={() => setIsVisible(false)}
-      />
-    </>
+    <MenuButton
+      title={formatPetNames(overview.pets, language)}
+      subtitle={formatDateRange(startDate, endDate, language)}
+      actions={actions}
+    />
   );
 }

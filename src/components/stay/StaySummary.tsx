@@ -10,7 +10,7 @@ import { Text } from '@/components/common/Text';
 import { JournalPanel } from '@/components/journal/JournalPanel';
 import { SPACING } from '@/config/theme';
 import { countStayDays } from '@/domain/staySchedule';
-import { preventLineBreaks } from '@/domain/text';
+import { joinLabels, preventLineBreaks } from '@/domain/text';
 import { countDaysBetween } from '@/domain/time';
 import type { LocalDate, StayStatus } from '@/domain/types';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
@@ -44,7 +44,7 @@ export function StaySummary({ overview, status, today }: StaySummaryProps) {
             {formatPetNames(pets, language)}
           </Text>
           <Text variant="detail" tone="secondary">
-            {[client.ownerName, ...details.map(preventLineBreaks)].join(' · ')}
+            {joinLabels([client.ownerName, ...details.map(preventLineBreaks)])}
           </Text>
           {status !== 'active' && <StayStatusBadge status={status} />}
         </View>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { StayLink } from './StayLink';
+import { OverdueVisitBanner } from '../visit/OverdueVisitBanner';
 
-import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import type { AgendaVisit } from '@/domain/agenda';
@@ -40,18 +40,7 @@ export function VisitInProgressCard({ entry, currentTime }: VisitInProgressCardP
         overline={t('today.inProgress', { duration })}
         description={street ? `${startText} · ${street}` : startText}
       />
-      {isVisitOverdue(visit, currentTime) && (
-        <Banner
-          tone="warning"
-          icon="time"
-          message={t('today.overdue.message')}
-          action={{
-            label: t('today.overdue.action'),
-            onPress: () =>
-              navigation.navigate('VisitTimes', { stayId: visit.stayId, visitId: visit.id }),
-          }}
-        />
-      )}
+      {isVisitOverdue(visit, currentTime) && <OverdueVisitBanner visit={visit} />}
       <Button
         label={t('stays.continueVisit')}
         aria-label={t('today.continueVisitFor', { pets: formatPetNames(pets, locale.language) })}

@@ -8,6 +8,7 @@ import { PetAvatar } from '@/components/common/PetAvatar';
 import { Text } from '@/components/common/Text';
 import { MAX_MEDICATION_RECORDS_PER_VISIT } from '@/config/limits';
 import { SPACING } from '@/config/theme';
+import { joinLabels } from '@/domain/text';
 import { toLocalDate, toWallClockTime } from '@/domain/time';
 import { useAccountMutation } from '@/hooks/useAccountMutation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -32,7 +33,7 @@ export function MedicationRow({ visitId, entry }: MedicationRowProps) {
     onSuccess: () => haptics.playLightImpact(),
   });
   const { medicationId, pet, petName, medicationName, dose, lastGivenTime } = entry;
-  const nameWithDose = [medicationName, dose].filter(Boolean).join(' · ');
+  const nameWithDose = joinLabels([medicationName, dose]);
   const label = `${petName}, ${nameWithDose}`;
 
   function describeLastDose(): string {

@@ -37,7 +37,7 @@ export function MoreTasksSheet({ isVisible, log, onSelect, onClose }: MoreTasksS
             label={t('visit.tasks.customLabel')}
             placeholder={t('visit.tasks.customExample', { lng: log.client.lang })}
             hint={t('visit.tasks.customHint', {
-              inLanguage: t(`visit.inLanguage.${log.client.lang}`),
+              inLanguage: t(`common.inLanguage.${log.client.lang}`),
             })}
             error={error}
             value={label}

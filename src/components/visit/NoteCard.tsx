@@ -33,7 +33,7 @@ export function NoteCard({ visitId, client }: NoteCardProps) {
           {t('visit.note.title', { ownerName: client.ownerName })}
         </Text>
         <Text variant="caption" tone={error ? 'danger' : 'secondary'}>
-          {t(`visit.inLanguage.${client.lang}`)} · {countCharacters(note)}/{MAX_NOTE_LENGTH}
+          {t(`common.inLanguage.${client.lang}`)} · {countCharacters(note)}/{MAX_NOTE_LENGTH}
         </Text>
       </View>
       <FormField label={t('visit.note.label')} isLabelHidden error={error}>

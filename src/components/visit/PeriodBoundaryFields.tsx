@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { DateField } from '@/components/common/DateField';
 import { TimeField } from '@/components/common/TimeField';
+import { getLastStayDate } from '@/domain/stayStatus';
 import type { Stay } from '@/domain/types';
-import { getLastVisitDate, type PeriodError } from '@/domain/visitPeriod';
+import type { PeriodError } from '@/domain/visitPeriod';
 import { useInterfaceLocale } from '@/hooks/useInterfaceLocale';
 import type { VisitTimesForm } from '@/hooks/visit/useVisitTimesForm';
 import { formatDateRange } from '@/i18n/formatters';
@@ -24,7 +25,7 @@ export function PeriodBoundaryFields({ boundary, form, stay }: PeriodBoundaryFie
 
   function getErrorMessage(field: PeriodError['field']): string | undefined {
     if (periodError?.boundary !== boundary || periodError.field !== field) return undefined;
-    const dateRange = formatDateRange(stay.startDate, getLastVisitDate(stay), language);
+    const dateRange = formatDateRange(stay.startDate, getLastStayDate(stay), language);
     return t(`visit.times.errors.${periodError.code}`, { dateRange });
   }
 

@@ -68,7 +68,7 @@ export const PhrasePicker = memo(function PhrasePicker({
         isVisible={isSheetVisible}
         title={t('visit.note.allPhrases')}
         subtitle={t('visit.note.phrasesSubtitle', {
-          inLanguage: t(`visit.inLanguage.${clientLanguage}`),
+          inLanguage: t(`common.inLanguage.${clientLanguage}`),
         })}
         onClose={() => setIsSheetVisible(false)}
       >

@@ -6,6 +6,7 @@ import { OverdueVisitBanner } from './OverdueVisitBanner';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/config/theme';
+import { joinLabels } from '@/domain/text';
 import { getDurationMinutes, toLocalDate, toWallClockTime } from '@/domain/time';
 import type { EpochMs, Visit } from '@/domain/types';
 import { getVisitDate, getVisitEnd, getVisitStart, isVisitOverdue } from '@/domain/visitTimes';
@@ -36,7 +37,7 @@ function formatTimes(visit: Visit, currentTime: EpochMs, locale: FormatLocale): 
   const needsDate =
     date !== toLocalDate(currentTime) && toWallClockTime(end ?? start).date === date;
   if (needsDate) parts.unshift(formatDate(date, 'short', locale.language));
-  return parts.join(' · ');
+  return joinLabels(parts);
 }
 
 function SummaryItem({ icon, text }: { icon: IconName; text: string }) {
@@ -55,13 +56,13 @@ export function VisitSummary({ visit }: { visit: Visit }) {
   const locale = useInterfaceLocale();
   const currentTime = useCurrentTime();
   const isFindingLocation = useIsCapturingLocation(visit.id) && visit.status === 'in_progress';
-  const place = isFindingLocation ? t('visit.findingLocation') : getLocationLabel(visit, t);
+  const locationLabel = isFindingLocation ? t('visit.findingLocation') : getLocationLabel(visit, t);
 
   return (
     <>
       <View style={styles.summary}>
         <SummaryItem icon="time" text={formatTimes(visit, currentTime, locale)} />
-        <SummaryItem icon="location" text={place} />
+        <SummaryItem icon="location" text={locationLabel} />
         {visit.timeSource === 'manual' && (
           <SummaryItem icon="create" text={t('visit.manualTimes')} />
         )}

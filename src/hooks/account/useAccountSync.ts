@@ -1,4 +1,4 @@
-import { useBackgroundMutation } from './useBackgroundMutation';
+import { useBackgroundMutation } from '../useBackgroundMutation';
 import { useResumeEffect } from '../useResumeEffect';
 
 import { syncAccount } from '@/services/account/accountService';

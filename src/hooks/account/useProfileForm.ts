@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 
-import { useBackgroundMutation } from './useBackgroundMutation';
 import { useAccountMutation } from '../useAccountMutation';
+import { useBackgroundMutation } from '../useBackgroundMutation';
 import { useInterfaceLocale } from '../useInterfaceLocale';
 import { useSitter } from '../useSitter';
 

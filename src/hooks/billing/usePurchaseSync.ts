@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useBackgroundMutation } from '../account/useBackgroundMutation';
+import { useBackgroundMutation } from '../useBackgroundMutation';
 import { useResumeEffect } from '../useResumeEffect';
 
 import { useDependencies } from '@/providers/DependenciesContext';

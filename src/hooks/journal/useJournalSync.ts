@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 
 import { getJournalQueryKey } from './useJournalQuery';
 import { useServerEvents } from './useServerEvents';
-import { useBackgroundMutation } from '../account/useBackgroundMutation';
+import { useBackgroundMutation } from '../useBackgroundMutation';
 import { useResumeEffect } from '../useResumeEffect';
 
 import { useAccountScope } from '@/providers/AccountScopeContext';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
-import { useBackgroundMutation } from '../account/useBackgroundMutation';
 import { useAccountMutation } from '../useAccountMutation';
+import { useBackgroundMutation } from '../useBackgroundMutation';
 import { useResumeEffect } from '../useResumeEffect';
 
 import { getApiToken } from '@/api/apiClient';

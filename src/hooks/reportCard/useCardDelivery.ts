@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePermissionDialog } from '../usePermissionDialog';
+
 import { useAccountMutation } from '@/hooks/useAccountMutation';
-import { useDependencies } from '@/providers/DependenciesContext';
-import { useDialog } from '@/providers/DialogProvider';
 import { useToast } from '@/providers/ToastProvider';
 import {
   deliverReportCard,
@@ -20,27 +20,21 @@ export interface CardDelivery {
 
 export function useCardDelivery(visitId: string, card: CapturedCard | null): CardDelivery {
   const { t } = useTranslation();
-  const { urlOpener } = useDependencies();
   const { showToast } = useToast();
-  const { confirmAction } = useDialog();
+  const explainDenial = usePermissionDialog();
   // Shared by all destinations: the system rejects a second sheet while one is open.
   const isDeliveringRef = useRef(false);
-
-  async function explainDenial(): Promise<void> {
-    const opensSettings = await confirmAction({
-      icon: 'images',
-      title: t('card.saveDenied.title'),
-      message: t('card.saveDenied.message'),
-      confirmLabel: t('common.openSettings'),
-      cancelLabel: t('common.notNow'),
-    });
-    if (opensSettings) await urlOpener.openSystemSettings();
-  }
 
   function handleResult({ status }: DeliveryResult): void {
     if (status === 'saved') showToast({ tone: 'success', message: t('card.saved') });
     if (status === 'outdated') showToast({ tone: 'warning', message: t('card.outdated') });
-    if (status === 'denied') void explainDenial();
+    if (status === 'denied') {
+      void explainDenial({
+        icon: 'images',
+        title: t('card.saveDenied.title'),
+        message: t('card.saveDenied.message'),
+      });
+    }
   }
 
   const undoMutation = useAccountMutation(markCardUnsent);

@@ -18,10 +18,10 @@ export function useVisitRecovery(): void {
     const pending = await findPendingPhotos(scope);
     if (pending) await importPhotos(pending.visitId, pending.temporaryUris);
   }, FILE_RECOVERY_OPTIONS);
-  const { mutate: cleanUpFiles } = useAccountMutation(deleteUnusedFiles, FILE_RECOVERY_OPTIONS);
+  const { mutate: deleteFiles } = useAccountMutation(deleteUnusedFiles, FILE_RECOVERY_OPTIONS);
   const { mutate: geocodeVisits } = useAccountMutation(geocodePendingVisits, GEOCODING_OPTIONS);
 
   useResumeEffect(recoverPhotos);
-  useEffect(() => cleanUpFiles(), [cleanUpFiles]);
+  useEffect(() => deleteFiles(), [deleteFiles]);
   useResumeEffect(geocodeVisits);
 }

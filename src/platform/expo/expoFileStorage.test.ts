@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { expoFileStorage } from './expoFileStorage';
@@ -53,19 +53,6 @@ it('reads back written bytes as base64', async () => {
   await expoFileStorage.writeFile(PHOTO_PATH, new Uint8Array([1, 2, 3]));
 
   expect(await expoFileStorage.readBase64(expoFileStorage.getFileUri(PHOTO_PATH))).toBe('AQID');
-});
-
-describe('listFiles', () => {
-  it('returns the relative paths of files and omits subdirectories', () => {
-    createFile(Paths.document, PHOTO_PATH);
-    new Directory(Paths.document, 'accounts/a/photos/nested').create();
-
-    expect(expoFileStorage.listFiles('accounts/a/photos')).toEqual([PHOTO_PATH]);
-  });
-
-  it('returns no paths for a missing directory', () => {
-    expect(expoFileStorage.listFiles('accounts/missing')).toEqual([]);
-  });
 });
 
 describe('deletion', () => {

@@ -32,15 +32,6 @@ export const expoFileStorage: FileStorage = {
 
   hasFile: (path) => getStoredFile(path).exists,
 
-  listFiles(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    if (!directory.exists) return [];
-    return directory
-      .list()
-      .filter((entry) => entry instanceof File)
-      .map((file) => `${directoryPath}/${file.name}`);
-  },
-
   async storeFile(temporaryUri, path) {
     await new File(temporaryUri).move(prepareStoredFile(path), { overwrite: true });
   },
@@ -63,12 +54,6 @@ export const expoFileStorage: FileStorage = {
       deleteIfExists(new Directory(Paths.cache, directoryName));
     }
     await Image.clearDiskCache();
-  },
-
-  async renameTemporaryFile(temporaryUri, fileName) {
-    const destination = prepareTemporaryFile(fileName);
-    await new File(temporaryUri).move(destination);
-    return destination.uri;
   },
 
   readBase64: async (uri) => await new File(uri).base64(),

@@ -12,7 +12,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { PdfSummary } from '@/components/pdf/PdfSummary';
 import { MAX_PHOTOS_PER_PDF } from '@/config/limits';
-import { joinLabels } from '@/domain/visitReport';
+import { joinLabels } from '@/domain/text';
 import type { PdfPlan } from '@/services/pdf/readPdfPlan';
 
 export function PdfPartsView({ plan }: { plan: PdfPlan }) {

@@ -40,7 +40,7 @@ function CardPreview({ visit, client, content }: ReportCardDetails) {
             <IconButton
               icon="share-outline"
               variant="neutral"
-              aria-label={t('card.share')}
+              aria-label={t('common.shareWithApp')}
               disabled={!isCardReady}
               onPress={() => delivery.deliverCard('share_sheet')}
             />

@@ -64,6 +64,7 @@ describe('purchaseProduct', () => {
   ] as const)(
     'grants nothing when the store outcome is %s',
     async (storeOutcome, expectedOutcome) => {
+      jest.spyOn(console, 'warn').mockImplementation();
       phone.device.setOutcomes({ purchase: storeOutcome });
 
       expect(await purchaseProduct(phone.scope, YEARLY)).toBe(expectedOutcome);
@@ -71,69 +72,34 @@ describe('purchaseProduct', () => {
     }
   );
 
-  it.each([
-    {
-      status: 503,
-      code: 'store_unavailable',
-      outcome: 'verification_delayed',
-      isQueued: true,
-      isFinished: false,
-    },
-    {
-      status: 429,
-      code: 'rate_limited',
-      outcome: 'verification_delayed',
-      isQueued: true,
-      isFinished: false,
-    },
-    {
-      status: 401,
-      code: 'invalid_token',
-      outcome: 'verification_delayed',
-      isQueued: true,
-      isFinished: false,
-    },
-    {
-      status: 409,
-      code: 'purchase_pending',
-      outcome: 'pending',
-      isQueued: true,
-      isFinished: false,
-    },
-    {
-      status: 409,
-      code: 'purchase_owned_by_other_account',
-      outcome: 'other_account',
-      isQueued: false,
-      isFinished: false,
-    },
-    {
-      status: 422,
-      code: 'invalid_receipt',
-      outcome: 'invalid',
-      isQueued: false,
-      isFinished: false,
-    },
-    {
-      status: 410,
-      code: 'purchase_expired',
-      outcome: 'inactive',
-      isQueued: false,
-      isFinished: true,
-    },
-  ] as const)(
-    'reports $code as $outcome',
-    async ({ status, code, outcome, isQueued, isFinished }) => {
-      failNextVerification(status, code);
+  describe.each([
+    [503, 'store_unavailable', 'verification_delayed', true, 0],
+    [429, 'rate_limited', 'verification_delayed', true, 0],
+    [401, 'invalid_token', 'verification_delayed', true, 0],
+    [409, 'purchase_pending', 'pending', true, 0],
+    [409, 'purchase_owned_by_other_account', 'other_account', false, 0],
+    [422, 'invalid_receipt', 'invalid', false, 0],
+    [410, 'purchase_expired', 'inactive', false, 1],
+  ] as const)('after a %i %s', (status, code, outcome, isQueued, finishedCount) => {
+    beforeEach(() => failNextVerification(status, code));
 
+    it(`reports ${outcome} and grants nothing`, async () => {
       expect(await purchaseProduct(phone.scope, YEARLY)).toBe(outcome);
-      expect(readPlanDetails(phone.scope)).toMatchObject({
-        plan: 'free',
-        isAwaitingVerification: isQueued,
-      });
-      expect(countFinishedTransactions() > 0).toBe(isFinished);
-    }
-  );
+      expect(readPlanDetails(phone.scope).plan).toBe('free');
+    });
+
+    it(`${isQueued ? 'keeps' : 'dequeues'} the receipt`, async () => {
+      await purchaseProduct(phone.scope, YEARLY);
+
+      expect(readPlanDetails(phone.scope).isAwaitingVerification).toBe(isQueued);
+    });
+
+    it(`finishes ${finishedCount} transactions`, async () => {
+      await purchaseProduct(phone.scope, YEARLY);
+
+      expect(countFinishedTransactions()).toBe(finishedCount);
+    });
+  });
 
   it('is not undone by an account response that predates it', async () => {
     const { requestReceived, sendResponse } = deferResponse(phone.server, 'GET /account');
@@ -177,6 +143,7 @@ describe('restorePurchases', () => {
   });
 
   it('reports an unreachable store', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     phone.device.setOutcomes({ purchase: 'offline' });
 
     expect(await restorePurchases(phone.scope)).toBe('store_failed');

@@ -21,6 +21,11 @@ function selectOutcome(outcomes: ReceiptOutcome[]): PurchaseOutcome {
   return OUTCOME_PRIORITY.find((outcome) => outcomes.includes(outcome)) ?? 'nothing_to_restore';
 }
 
+function logStoreFailure(error: unknown): null {
+  console.warn('The store request failed', error);
+  return null;
+}
+
 /** Rejects when the store is unreachable. */
 export function fetchProducts({ billing }: AccountScope): Promise<Product[]> {
   return runWithTimeout(billing.getProducts(), REQUEST_TIMEOUT_MS);
@@ -30,13 +35,13 @@ export async function purchaseProduct(
   scope: AccountScope,
   productId: ProductId
 ): Promise<PurchaseOutcome> {
-  const result = await scope.billing.purchase(productId, scope.sitterId).catch(() => null);
+  const result = await scope.billing.purchase(productId, scope.sitterId).catch(logStoreFailure);
   if (!result) return 'store_failed';
   return result.status === 'purchased' ? await redeemReceipt(scope, result.receipt) : result.status;
 }
 
 export async function restorePurchases(scope: AccountScope): Promise<PurchaseOutcome> {
-  const receipts = await scope.billing.restore().catch(() => null);
+  const receipts = await scope.billing.restore().catch(logStoreFailure);
   if (!receipts) return 'store_failed';
   return selectOutcome(await Promise.all(receipts.map((receipt) => redeemReceipt(scope, receipt))));
 }

@@ -35,7 +35,7 @@ function removePet(database: Database, pet: Pet, currentTime: EpochMs): void {
   }
 }
 
-function listPhotoPaths(pets: Pet[]): RelativePath[] {
+function listPetPhotoPaths(pets: Pet[]): RelativePath[] {
   return pets.flatMap((pet) => pet.photoUri ?? []);
 }
 
@@ -75,8 +75,8 @@ export function replacePets(
     if (!isKept && pet.archivedAt === null) removePet(transaction, pet, currentTime);
   }
 
-  const usedPaths = listPhotoPaths(listClientPets(transaction, clientId));
-  const orphanPaths = listPhotoPaths(previousPets).filter((path) => !usedPaths.includes(path));
+  const usedPaths = listPetPhotoPaths(listClientPets(transaction, clientId));
+  const orphanPaths = listPetPhotoPaths(previousPets).filter((path) => !usedPaths.includes(path));
   deleteOrphanFileRows(transaction, usedPaths);
   insertOrphanFiles(transaction, orphanPaths);
   return orphanPaths;

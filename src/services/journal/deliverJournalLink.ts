@@ -8,7 +8,7 @@ import type { Client } from '@/domain/types';
 import { formatPetNames } from '@/i18n/formatters';
 import { getTranslator } from '@/i18n/i18n';
 
-export type LinkDestination = 'client_channel' | 'share_sheet' | 'clipboard';
+type LinkDestination = 'client_channel' | 'share_sheet' | 'clipboard';
 
 interface LinkDelivery {
   stayId: string;

@@ -31,7 +31,7 @@ function findUploadableJournal(context: SyncContext, stayId: string): Journal | 
 }
 
 /** Runs `step` in the request queue. Returns null when it failed or the worker has stopped. */
-function attemptStep<Result>(
+function runSyncStep<Result>(
   context: SyncContext,
   errors: ErrorsByTarget,
   target: string,
@@ -109,7 +109,7 @@ async function syncPhotos(
   for (const content of contents) {
     const { stayId } = content;
     while (!errors.has(stayId) && !context.isPassRequested) {
-      const status = await attemptStep(context, errors, stayId, () =>
+      const status = await runSyncStep(context, errors, stayId, () =>
         syncNextPhoto(context, content)
       );
       if (status === null) break;
@@ -130,15 +130,15 @@ export async function runSyncPass(context: SyncContext): Promise<unknown[]> {
   const contents = listOutdatedContents(context);
 
   for (const target of listRevocationTargets(scope)) {
-    await attemptStep(context, errors, target, async () => {
+    await runSyncStep(context, errors, target, async () => {
       await sendRevocation(scope, target);
       listener.onLinkChange();
     });
   }
   for (const content of contents) {
     const { stayId } = content;
-    await attemptStep(context, errors, stayId, () => syncSnapshot(context, content));
-    await attemptStep(context, errors, stayId, () => syncStayEnd(context, stayId));
+    await runSyncStep(context, errors, stayId, () => syncSnapshot(context, content));
+    await runSyncStep(context, errors, stayId, () => syncStayEnd(context, stayId));
     listener.onLinkChange();
   }
   await syncPhotos(context, errors, contents);

@@ -6,7 +6,7 @@ import { renderStyles } from './renderStyles';
 import { renderVisitPage } from './renderVisitPage';
 import type { StayDocument } from './stayDocument';
 
-import { joinLabels } from '@/domain/visitReport';
+import { joinLabels } from '@/domain/text';
 import { getTranslator } from '@/i18n/i18n';
 
 /** Returns a self-contained document: the print view loads neither files nor network resources. */

@@ -5,12 +5,8 @@ import { renderBrand } from './renderBrand';
 import type { DocumentVisit, EmbeddedImage, StayDocument } from './stayDocument';
 
 import { layoutPhotoRows, type PhotoRow } from '@/domain/pdfPhotoRows';
-import {
-  joinLabels,
-  joinNoteLines,
-  type ReportMedication,
-  type ReportTask,
-} from '@/domain/visitReport';
+import { joinLabels } from '@/domain/text';
+import { joinNoteLines, type ReportMedication, type ReportTask } from '@/domain/visitReport';
 import { getTranslator } from '@/i18n/i18n';
 
 /** It only selects the number of photo rows; the style sheet fits them to the actual text. */

@@ -1,5 +1,6 @@
 import { createMemoryImage } from '@dev/fakes/memoryImages';
 import { createPhoneWithVisit, type PhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+import { dirname } from 'node:path';
 
 import { deleteUnusedFiles } from './orphanFileService';
 import { importPhoto } from './photoImportService';
@@ -60,7 +61,7 @@ it('stores both files in the directory of the client', async () => {
   await importImage(phone);
 
   const directory = `accounts/${phone.scope.sitterId}/clients/${phone.seeded.client.id}`;
-  expect(phone.fileStorage.listFiles(directory)).toHaveLength(2);
+  expect(phone.fileStorage.listAllFiles().map(dirname)).toEqual([directory, directory]);
 });
 
 it('leaves no copy of the original in the cache', async () => {

@@ -1,14 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import { getCustomTaskLabel, getTaskKind, TASK_CODES } from '@/domain/tasks';
+import { getCustomTaskLabel, listCustomTasks, TASK_CODES } from '@/domain/tasks';
+import { joinLabels } from '@/domain/text';
 import { getDurationMinutes } from '@/domain/time';
 import type { MedicationRecord, Visit, VisitDetails } from '@/domain/types';
-import {
-  joinLabels,
-  type ReportMedication,
-  type ReportTask,
-  type VisitReport,
-} from '@/domain/visitReport';
+import { type ReportMedication, type ReportTask, type VisitReport } from '@/domain/visitReport';
 import { getVisitDate, getVisitEnd, getVisitStart } from '@/domain/visitTimes';
 import {
   formatClockTime,
@@ -21,7 +17,7 @@ import { getTranslator } from '@/i18n/i18n';
 
 const COORDINATE_DECIMAL_COUNT = 4;
 
-/** The one source of a visit's text on the card, in the journal and in the PDF. */
+/** The single source of a visit's text on the card, in the journal and in the PDF. */
 export function buildVisitReport(details: VisitDetails, locale: FormatLocale): VisitReport {
   const { visit, medicationRecords } = details;
   const { language } = locale;
@@ -82,9 +78,10 @@ function listTasks({ visit, medicationRecords }: VisitDetails, t: TFunction): Re
   const standardTasks = TASK_CODES.filter((code) => visit.tasks.includes(code))
     .filter((code) => code !== 'medication_given' || medicationRecords.length === 0)
     .map((code) => ({ code, label: t(`report.tasks.${code}`) }));
-  const customTasks = visit.tasks
-    .filter((task) => getTaskKind(task) === 'custom')
-    .map((task): ReportTask => ({ code: 'custom', label: getCustomTaskLabel(task) }));
+  const customTasks = listCustomTasks(visit.tasks).map((task): ReportTask => ({
+    code: 'custom',
+    label: getCustomTaskLabel(task),
+  }));
   return [...standardTasks, ...customTasks];
 }
 

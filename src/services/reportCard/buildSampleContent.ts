@@ -1,11 +1,15 @@
 import { buildCardTitles } from './buildCardTitles';
 
 import type { CardContent } from '@/domain/cardContent';
-import { getUtcOffsetMinutes, MINUTE_MS, toInstant, toLocalDate } from '@/domain/time';
+import { MINUTE_MS, toDeviceTime, toInstant, toLocalDate } from '@/domain/time';
 import type { Visit } from '@/domain/types';
+import { buildFinishedFields } from '@/domain/visitPeriod';
+import { createVisit } from '@/domain/visitStart';
 import { getTranslator } from '@/i18n/i18n';
 import type { AppDependencies } from '@/services/dependencies';
 import { buildVisitReport } from '@/services/report/buildVisitReport';
+
+const SAMPLE_DURATION_MS = 45 * MINUTE_MS;
 
 export type CardBranding = Pick<
   CardContent,
@@ -20,26 +24,14 @@ export function buildSampleContent(
   const { language } = branding;
   const t = getTranslator(language);
   const startedAt = toInstant({ date: toLocalDate(clock.getCurrentTime()), hours: 9, minutes: 0 });
-  const utcOffsetMinutes = getUtcOffsetMinutes(startedAt);
+  const start = toDeviceTime(startedAt);
+  const end = toDeviceTime(startedAt + SAMPLE_DURATION_MS);
   const visit: Visit = {
-    id: 'sample',
-    stayId: 'sample',
-    status: 'finished',
-    startedAt,
-    startUtcOffsetMinutes: utcOffsetMinutes,
-    endedAt: startedAt + 45 * MINUTE_MS,
-    endUtcOffsetMinutes: utcOffsetMinutes,
-    startTimeSource: 'captured',
-    timeSource: 'captured',
-    lat: null,
-    lng: null,
-    accuracyM: null,
+    ...createVisit('sample', 'sample', start),
+    ...buildFinishedFields({ start, end }, 'captured'),
     placeLabel: t('card.sample.placeLabel'),
-    locationStatus: 'captured',
     tasks: ['fed', 'water', 'walk', 'play'],
     note: t('card.sample.note'),
-    needsAttention: false,
-    cardSentAt: null,
   };
   const locale = { language, uses24HourClock: deviceLocale.uses24HourClock() };
   return {

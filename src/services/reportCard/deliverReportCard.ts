@@ -17,7 +17,7 @@ export interface CapturedCard {
 
 export type CardDestination = 'client_channel' | 'share_sheet' | 'photo_library';
 
-interface CardDelivery {
+interface DeliveryRequest {
   visitId: string;
   card: CapturedCard;
   destination: CardDestination;
@@ -30,7 +30,7 @@ export interface DeliveryResult {
 
 export async function deliverReportCard(
   scope: AccountScope,
-  { visitId, card, destination }: CardDelivery
+  { visitId, card, destination }: DeliveryRequest
 ): Promise<DeliveryResult> {
   const details = readReportCard(scope, visitId);
   if (!details || getContentSignature(details.content) !== card.signature)

@@ -1,6 +1,6 @@
 import { MAX_CUSTOM_TASKS_PER_VISIT } from '@/config/limits';
 import { getVisit, updateVisit } from '@/database/queries/visitQueries';
-import { listCustomTasks } from '@/domain/taskChoices';
+import { listCustomTasks } from '@/domain/tasks';
 import type { Database } from '@/platform/databaseDriver';
 import type { AccountScope } from '@/services/accountScope';
 

@@ -46,8 +46,6 @@ export const account = {
     changeLogoHint: 'Tap it to change or remove it.',
     addLogo: 'Add a logo',
     changeLogo: 'Change logo',
-    chooseLogo: 'Choose from library',
-    photographLogo: 'Take a photo',
     removeLogo: 'Remove logo',
     accentColor: 'Accent color',
     accentColors: {

@@ -3,7 +3,6 @@ export const card = {
   subtitle: '{{language}} · for {{ownerName}}',
   preparing: 'Preparing the card…',
   send: 'Send to {{ownerName}}',
-  share: 'Share with another app',
   saveImage: 'Save image',
   editVisit: 'Edit visit',
   sent: 'Card sent',

@@ -62,8 +62,6 @@ export const clients = {
     restore: 'Restore',
     restorePet: 'Restore {{name}}',
     petPhoto: 'Pet photo',
-    takePhoto: 'Take a photo',
-    choosePhoto: 'Choose from library',
     removePhoto: 'Remove photo',
     medicationName: 'Medication',
     removeMedication: 'Remove medication {{number}}',

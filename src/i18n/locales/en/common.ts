@@ -13,12 +13,18 @@ export const common = {
   notNow: 'Not now',
   moreActions: 'More actions',
   openSettings: 'Open settings',
+  shareWithApp: 'Share with another app',
   loading: 'Loading',
   clearSearch: 'Clear search',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
   saveFailed: 'Couldn’t save. Check that your phone has free storage, then try again.',
   tooLong: 'Use {{max}} characters or fewer.',
+  inLanguage: {
+    en: 'in English',
+    fr: 'in French',
+    es: 'in Spanish',
+  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here hasn’t been saved.',

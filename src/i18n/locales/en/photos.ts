@@ -4,6 +4,8 @@ export const photos = {
   photoLabel: 'Photo {{number}} of {{total}}',
   camera: 'Camera',
   library: 'Library',
+  takePhoto: 'Take a photo',
+  chooseFromLibrary: 'Choose from library',
   importing: 'Adding photo',
   cover: 'Cover',
   makeCover: 'Make cover',

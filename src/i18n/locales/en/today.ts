@@ -11,7 +11,6 @@ export const today = {
   },
   inProgress: 'In progress · {{duration}}',
   startedAt: 'Started {{time}}',
-  overdue: { message: 'Forgot to finish?', action: 'Set end time' },
   unsentCard: '{{name}}’s card isn’t sent yet',
   send: 'Send',
   showMoreCards_one: 'Show {{count}} more unsent card',

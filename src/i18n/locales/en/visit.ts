@@ -63,11 +63,6 @@ export const visit = {
     allPhrases: 'All phrases',
     phrasesSubtitle: 'Added to the note {{inLanguage}}.',
   },
-  inLanguage: {
-    en: 'in English',
-    fr: 'in French',
-    es: 'in Spanish',
-  },
   attention: {
     label: 'Needs your attention',
     description: 'Alerts the owner on the card.',

@@ -19,7 +19,7 @@ export const account: StringTable['account'] = {
     hint: 'Es válido 10 minutos. Si no llega, revisa el spam.',
     submit: 'Entrar',
     incomplete: 'Escribe los 6 dígitos.',
-    invalid_code: 'Ese código no es correcto. Revisa el correo e inténtalo de nuevo.',
+    invalid_code: 'Ese código no es correcto. Revisa el correo y vuelve a intentarlo.',
     code_expired: 'Ese código ha caducado. Pide uno nuevo.',
     openFailed:
       'No se pudieron abrir tus datos en este teléfono. No se ha borrado nada. Libera espacio o actualiza Visitail y pide un código nuevo.',
@@ -31,7 +31,7 @@ export const account: StringTable['account'] = {
   startupError: {
     title: 'Visitail no pudo iniciarse',
     message:
-      'No se ha borrado nada. Comprueba que tienes espacio libre e inténtalo de nuevo. Si continúa, actualiza Visitail o vuelve a entrar.',
+      'No se ha borrado nada. Comprueba que tienes espacio libre y vuelve a intentarlo. Si sigue pasando, actualiza Visitail o vuelve a entrar.',
     signInAgain: 'Volver a entrar',
   },
   onboarding: {
@@ -48,8 +48,6 @@ export const account: StringTable['account'] = {
     changeLogoHint: 'Tócalo para cambiarlo o quitarlo.',
     addLogo: 'Añadir un logo',
     changeLogo: 'Cambiar el logo',
-    chooseLogo: 'Elegir de la galería',
-    photographLogo: 'Hacer una foto',
     removeLogo: 'Quitar el logo',
     accentColor: 'Color',
     accentColors: {

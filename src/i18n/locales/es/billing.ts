@@ -8,7 +8,7 @@ export const billing: StringTable['billing'] = {
   upgradeHeadline: 'Paga una vez.\nPro para siempre.',
   upgradeMessage: 'Todo lo de tu plan anual, sin pensar más en renovaciones.',
   reasons: {
-    client_limit: 'El plan gratis incluye un cliente. Con Pro, añade los que quieras.',
+    client_limit: 'El plan gratuito incluye un cliente. Con Pro, añade los que quieras.',
     journal: 'Con Pro, un enlace privado muestra toda la estancia a tus clientes.',
     settings: 'Clientes ilimitados y un diario en directo para cada estancia.',
   },
@@ -63,8 +63,8 @@ export const billing: StringTable['billing'] = {
         'Está tardando más de lo normal. No compres otra vez: Pro se activará al confirmarse.',
     },
     store_failed: {
-      title: 'La tienda no pudo terminar',
-      message: 'Comprueba tu conexión e inténtalo de nuevo.',
+      title: 'No se completó la operación',
+      message: 'Comprueba tu conexión y vuelve a intentarlo.',
     },
     nothing_to_restore: {
       title: 'Nada que restaurar',
@@ -98,7 +98,7 @@ export const billing: StringTable['billing'] = {
   manageFailed: 'No se pudo abrir la tienda. Ábrela y ve a Suscripciones.',
   plan: {
     names: {
-      free: 'Plan gratis',
+      free: 'Plan gratuito',
       renewing: 'Pro anual',
       ending: 'Pro anual',
       expired: 'Pro ha caducado',

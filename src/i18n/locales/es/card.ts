@@ -5,7 +5,6 @@ export const card: StringTable['card'] = {
   subtitle: '{{language}} · para {{ownerName}}',
   preparing: 'Preparando el informe…',
   send: 'Enviar a {{ownerName}}',
-  share: 'Compartir con otra app',
   saveImage: 'Guardar imagen',
   editVisit: 'Editar visita',
   sent: 'Enviado',

@@ -15,13 +15,19 @@ export const common: StringTable['common'] = {
   notNow: 'Ahora no',
   moreActions: 'Más acciones',
   openSettings: 'Abrir ajustes',
+  shareWithApp: 'Compartir con otra app',
   loading: 'Cargando',
   clearSearch: 'Borrar búsqueda',
   increase: 'Aumentar: {{label}}',
   decrease: 'Reducir: {{label}}',
   saveFailed:
-    'No se pudo guardar. Comprueba que tu teléfono tenga espacio libre y vuelve a intentarlo.',
+    'No se pudo guardar. Comprueba que queda espacio en tu teléfono y vuelve a intentarlo.',
   tooLong: 'Usa {{max}} caracteres como máximo.',
+  inLanguage: {
+    en: 'en inglés',
+    fr: 'en francés',
+    es: 'en español',
+  },
   discardChanges: {
     title: '¿Descartar los cambios?',
     message: 'Lo que escribiste aquí no se ha guardado.',

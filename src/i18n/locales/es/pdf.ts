@@ -7,7 +7,7 @@ export const pdf: StringTable['pdf'] = {
   part: 'Parte {{number}} de {{total}}',
   creating: 'Creando el PDF',
   preparingPhotos: 'Preparando la foto {{number}} de {{total}}',
-  printing: 'Componiendo las páginas…',
+  printing: 'Maquetando las páginas…',
   ready: 'Tu PDF está listo',
   readyMessage: 'Incluye cada visita con su horario, para adjuntarlo a tu factura.',
   share: 'Compartir PDF',
@@ -29,7 +29,7 @@ export const pdf: StringTable['pdf'] = {
   failed: {
     title: 'No se pudo crear el PDF',
     message: 'Comprueba que queda espacio en tu teléfono y vuelve a intentarlo.',
-    timeoutMessage: 'Ha tardado demasiado. Mantén Visitail abierto y vuelve a intentarlo.',
+    timeoutMessage: 'Ha tardado demasiado. Mantén Visitail abierta y vuelve a intentarlo.',
   },
   document: {
     title: 'Informe de la estancia',

@@ -6,6 +6,8 @@ export const photos: StringTable['photos'] = {
   photoLabel: 'Foto {{number}} de {{total}}',
   camera: 'Cámara',
   library: 'Galería',
+  takePhoto: 'Hacer una foto',
+  chooseFromLibrary: 'Elegir de la galería',
   importing: 'Añadiendo foto',
   cover: 'Portada',
   makeCover: 'Usar de portada',
@@ -15,8 +17,8 @@ export const photos: StringTable['photos'] = {
   unreadable_other:
     'No se pudieron leer {{count}} fotos. Prueba con otras y revisa el espacio libre.',
   unavailable: {
-    camera: 'No se pudo usar la cámara. Reinténtalo o usa la galería.',
-    library: 'No se pudo obtener esa foto. Reinténtalo o elige otra.',
+    camera: 'No se pudo usar la cámara. Vuelve a intentarlo o usa la galería.',
+    library: 'No se pudo obtener esa foto. Vuelve a intentarlo o elige otra.',
   },
   denied: {
     camera: {

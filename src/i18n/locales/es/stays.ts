@@ -44,7 +44,7 @@ export const stays: StringTable['stays'] = {
     cardSent: 'Enviado',
     cardNotSent: 'Sin enviar',
     needsAttention: 'Requiere atención',
-    notGiven: 'Medicación no administrada',
+    notGiven: 'Medicación no dada',
     manualTime: 'Indicado por el cuidador',
   },
   form: {

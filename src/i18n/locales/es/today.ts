@@ -13,7 +13,6 @@ export const today: StringTable['today'] = {
   },
   inProgress: 'En curso · {{duration}}',
   startedAt: 'Inicio: {{time}}',
-  overdue: { message: '¿Olvidaste terminarla?', action: 'Indicar hora de fin' },
   unsentCard: 'Falta enviar el informe de {{name}}',
   send: 'Enviar',
   showMoreCards_one: 'Ver {{count}} informe más sin enviar',

@@ -2,11 +2,11 @@ import type { StringTable } from '../en';
 
 export const visit: StringTable['visit'] = {
   startRefusals: {
-    stay_ended: 'Esta estancia ha terminado. Amplía sus fechas para empezar otra visita.',
+    stay_ended: 'Esta estancia ha terminado. Prolóngala para iniciar otra visita.',
     visit_limit_reached:
       'Una estancia admite hasta {{maxVisits}} visitas. Crea otra estancia para continuar.',
     stay_too_long:
-      'Si empiezas hoy, la estancia superaría los {{maxDays}} días. Revisa sus fechas y la del teléfono.',
+      'Si empiezas hoy, la estancia superará los {{maxDays}} días. Revisa sus fechas y la del teléfono.',
     stay_not_found: 'Esta estancia ya no existe.',
   },
   findingLocation: 'Buscando la ubicación…',
@@ -54,7 +54,7 @@ export const visit: StringTable['visit'] = {
     limitReached:
       'Una visita admite hasta {{max}} dosis. Marca que esta no toca y menciónala en la nota.',
     promptTitle: '¿Has dado la medicación?',
-    promptSubtitle: 'El cliente ve «Dada» y «No dada».',
+    promptSubtitle: 'El cliente ve las dosis dadas y las no dadas.',
   },
   note: {
     label: 'Nota',
@@ -65,11 +65,6 @@ export const visit: StringTable['visit'] = {
     shortenFirst: 'Primero acorta la nota a {{max}} caracteres.',
     allPhrases: 'Todas las frases',
     phrasesSubtitle: 'Se añaden a la nota {{inLanguage}}.',
-  },
-  inLanguage: {
-    en: 'en inglés',
-    fr: 'en francés',
-    es: 'en español',
   },
   attention: {
     label: 'Requiere tu atención',

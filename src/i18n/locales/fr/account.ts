@@ -49,8 +49,6 @@ export const account: StringTable['account'] = {
     changeLogoHint: 'Touchez-le pour le changer ou le retirer.',
     addLogo: 'Ajouter un logo',
     changeLogo: 'Changer de logo',
-    chooseLogo: 'Choisir dans la galerie',
-    photographLogo: 'Prendre une photo',
     removeLogo: 'Retirer le logo',
     accentColor: 'Couleur',
     accentColors: {

@@ -6,7 +6,7 @@ export const billing: StringTable['billing'] = {
   restorePurchases: 'Restaurer les achats',
   headline: 'Chaque client.\nChaque visite, en direct.',
   upgradeHeadline: 'Un seul paiement.\nPro pour toujours.',
-  upgradeMessage: 'Tout votre abonnement annuel, sans plus penser au renouvellement.',
+  upgradeMessage: 'Tous les avantages de l’offre annuelle, sans renouvellement.',
   reasons: {
     client_limit: 'L’offre gratuite comprend un client. Avec Pro, ajoutez-en sans limite.',
     journal: 'Avec Pro, un lien privé montre tout le séjour à vos clients.',
@@ -63,7 +63,7 @@ export const billing: StringTable['billing'] = {
       message: 'Cela prend plus de temps que prévu. Inutile de racheter : Pro s’activera ensuite.',
     },
     store_failed: {
-      title: 'La boutique n’a pas pu terminer',
+      title: 'L’opération n’a pas abouti',
       message: 'Vérifiez votre connexion et réessayez.',
     },
     nothing_to_restore: {
@@ -109,7 +109,7 @@ export const billing: StringTable['billing'] = {
       renewing: 'Renouvellement le {{date}}',
       ending: 'Prend fin le {{date}}',
       expired:
-        'Depuis le {{date}}. Vos clients et visites restent utilisables ; les nouveaux clients et les journaux demandent Pro.',
+        'Depuis le {{date}}. Vos clients et visites restent utilisables ; les nouveaux clients et les journaux nécessitent Pro.',
       lifetime: 'Clients illimités et journaux en direct',
     },
     upgrade: 'Passer à Pro',

@@ -5,7 +5,6 @@ export const card: StringTable['card'] = {
   subtitle: '{{language}} · pour {{ownerName}}',
   preparing: 'Préparation du compte rendu…',
   send: 'Envoyer à {{ownerName}}',
-  share: 'Partager avec une autre app',
   saveImage: 'Enregistrer',
   editVisit: 'Modifier',
   sent: 'Envoyé',

@@ -15,6 +15,7 @@ export const common: StringTable['common'] = {
   notNow: 'Plus tard',
   moreActions: 'Plus d’actions',
   openSettings: 'Ouvrir les réglages',
+  shareWithApp: 'Partager avec une autre appli',
   loading: 'Chargement',
   clearSearch: 'Effacer la recherche',
   increase: 'Augmenter : {{label}}',
@@ -22,6 +23,11 @@ export const common: StringTable['common'] = {
   saveFailed:
     'Enregistrement impossible. Vérifiez qu’il reste de l’espace sur votre téléphone, puis réessayez.',
   tooLong: 'Utilisez {{max}} caractères au maximum.',
+  inLanguage: {
+    en: 'en anglais',
+    fr: 'en français',
+    es: 'en espagnol',
+  },
   discardChanges: {
     title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi ici n’est pas enregistré.',

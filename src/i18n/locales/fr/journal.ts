@@ -9,7 +9,7 @@ export const journal: StringTable['journal'] = {
   opened: 'Ouvert : {{time}}',
   notOpened: 'Pas encore ouvert',
   ownerMessage:
-    '{{businessName}} : suivez chaque visite à {{petNames}} dans votre journal privé. {{url}}',
+    '{{businessName}} : suivez chaque visite rendue à {{petNames}} dans votre journal privé. {{url}}',
   states: {
     locked: {
       title: 'Journal en direct',
@@ -22,7 +22,7 @@ export const journal: StringTable['journal'] = {
     notShared: {
       title: 'Journal en direct',
       detail:
-        'Un lien privé montre au propriétaire chaque visite et chaque photo, sans appli ni compte.',
+        'Un lien privé montre à votre client chaque visite et chaque photo, sans appli ni compte.',
     },
     sharing: { title: 'Journal en direct', detail: 'Création du lien privé…' },
     unconfirmed: {
@@ -45,16 +45,15 @@ export const journal: StringTable['journal'] = {
     },
     closed: {
       title: 'Journal fermé',
-      detail: 'Un journal ferme 3 jours après la fin du séjour. Le PDF garde toutes les visites.',
+      detail:
+        'Un journal se ferme 3 jours après la fin du séjour. Le PDF garde toutes les visites.',
     },
   },
   shareSheet: {
     subtitle: 'Toute personne ayant le lien peut l’ouvrir jusqu’au {{time}}.',
     sms: 'Envoyer par SMS',
     whatsapp: 'Envoyer par WhatsApp',
-    recipient: 'À {{ownerName}}, en {{language}}',
-    languages: { en: 'anglais', fr: 'français', es: 'espagnol' },
-    otherApp: 'Partager avec une autre appli',
+    recipient: 'À {{ownerName}}, {{inLanguage}}',
     copy: 'Copier le lien',
     copied: 'Lien copié',
     linkInactive: 'Ce lien ne fonctionne plus.',
@@ -84,9 +83,8 @@ export const journal: StringTable['journal'] = {
   pendingRevocations: {
     title_one: 'Lien encore actif',
     title_other: 'Liens encore actifs',
-    message_one: '{{count}} lien de journal sera désactivé dès que ce téléphone joindra Visitail.',
-    message_other:
-      '{{count}} liens de journal seront désactivés dès que ce téléphone joindra Visitail.',
+    message_one: '{{count}} lien de journal sera désactivé dès que Visitail sera joignable.',
+    message_other: '{{count}} liens de journal seront désactivés dès que Visitail sera joignable.',
   },
   notices: {
     review: 'Vérifier',

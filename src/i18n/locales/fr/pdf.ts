@@ -1,7 +1,7 @@
 import type { StringTable } from '../en';
 
 export const pdf: StringTable['pdf'] = {
-  title: 'Exporter en PDF',
+  title: 'Exporter le PDF',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   part: 'Partie {{number}} sur {{total}}',
@@ -9,7 +9,7 @@ export const pdf: StringTable['pdf'] = {
   preparingPhotos: 'Préparation de la photo {{number}} sur {{total}}',
   printing: 'Mise en page…',
   ready: 'Votre PDF est prêt',
-  readyMessage: 'Il détaille chaque visite et ses horaires, à joindre à votre facture.',
+  readyMessage: 'Il détaille chaque visite et ses horaires. Joignez-le à votre facture.',
   share: 'Partager le PDF',
   backToParts: 'Choisir une autre partie',
   exportPart: 'Exporter la partie {{number}} sur {{total}}',

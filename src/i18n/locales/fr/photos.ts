@@ -6,6 +6,8 @@ export const photos: StringTable['photos'] = {
   photoLabel: 'Photo {{number}} sur {{total}}',
   camera: 'Appareil photo',
   library: 'Galerie',
+  takePhoto: 'Prendre une photo',
+  chooseFromLibrary: 'Choisir dans la galerie',
   importing: 'Ajout de la photo',
   cover: 'À la une',
   makeCover: 'Mettre à la une',

@@ -9,7 +9,7 @@ export const report: StringTable['report'] = {
     play: 'Jeu',
     urination: 'Pipi',
     defecation: 'Selles',
-    meds: 'Soins',
+    meds: 'Traitement',
     medication_given: 'Médicament donné',
   },
   attention: 'À surveiller : merci de lire la note',

@@ -43,7 +43,7 @@ export const stays: StringTable['stays'] = {
     inProgress: 'En cours',
     cardSent: 'Envoyé',
     cardNotSent: 'À envoyer',
-    needsAttention: 'Attention requise',
+    needsAttention: 'À surveiller',
     notGiven: 'Médicament non donné',
     manualTime: 'Saisi par le pet-sitter',
   },

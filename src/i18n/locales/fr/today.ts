@@ -13,7 +13,6 @@ export const today: StringTable['today'] = {
   },
   inProgress: 'En cours · {{duration}}',
   startedAt: 'Début : {{time}}',
-  overdue: { message: 'Visite déjà terminée ?', action: 'Saisir l’heure de fin' },
   unsentCard: '{{name}} : compte rendu à envoyer',
   send: 'Envoyer',
   showMoreCards_one: 'Voir {{count}} autre compte rendu',

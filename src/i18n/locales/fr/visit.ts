@@ -10,8 +10,8 @@ export const visit: StringTable['visit'] = {
     stay_not_found: 'Ce séjour n’existe plus.',
   },
   findingLocation: 'Localisation en cours…',
-  manualTimes: 'Saisi par vos soins',
-  petNotes: 'Consignes',
+  manualTimes: 'Saisi par vous',
+  petNotes: 'Notes sur les animaux',
   finish: 'Terminer la visite',
   overdue: {
     message: 'Visite restée ouverte ?',
@@ -36,7 +36,7 @@ export const visit: StringTable['visit'] = {
       play: 'Jeu',
       urination: 'Pipi',
       defecation: 'Selles',
-      meds: 'Soins',
+      meds: 'Traitement',
       medication_given: 'Médicament donné',
     },
   },
@@ -65,11 +65,6 @@ export const visit: StringTable['visit'] = {
     shortenFirst: 'Ramenez d’abord la note à {{max}} caractères.',
     allPhrases: 'Toutes les phrases',
     phrasesSubtitle: 'Ajoutées à la note {{inLanguage}}.',
-  },
-  inLanguage: {
-    en: 'en anglais',
-    fr: 'en français',
-    es: 'en espagnol',
   },
   attention: {
     label: 'À surveiller',
@@ -111,7 +106,7 @@ export const visit: StringTable['visit'] = {
     duration: 'Durée : {{duration}}',
     disclosure: 'Le client verra que vous avez saisi ces horaires vous-même.',
     errors: {
-      in_future: 'Ce moment est dans le futur.',
+      in_future: 'Cet horaire n’est pas encore passé.',
       end_before_start:
         'La fin précède le début. Si la visite a dépassé minuit, changez la date de fin.',
       outside_stay: 'Choisissez un jour du séjour ({{dateRange}}).',

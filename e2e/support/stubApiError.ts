@@ -1,15 +1,7 @@
-import { expect } from '@playwright/test';
-
 import type { Phone } from './Phone';
 import { API_URL } from './addresses';
 
 import type { ErrorResponse } from '@/api/generated';
-
-export async function waitForMailedCode({ page, email }: Phone): Promise<string> {
-  const fetchMail = () => page.request.get(`${API_URL}/dev/mail`, { params: { to: email } });
-  await expect.poll(async () => (await fetchMail()).status()).toBe(200);
-  return (await (await fetchMail()).json()).code;
-}
 
 /** Answers the app's requests for `path` with an API error that the server cannot be made to send. */
 export async function stubApiError(

@@ -1,4 +1,4 @@
-import { useAccountMutation } from '../useAccountMutation';
+import { useAccountMutation } from './useAccountMutation';
 
 import { ApiError } from '@/api/apiError';
 import type { AccountScope } from '@/services/accountScope';
