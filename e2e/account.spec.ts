@@ -1,7 +1,6 @@
 import path from 'node:path';
 
 import { Phone } from './support/Phone';
-import { waitForMailedCode } from './support/accountSteps';
 import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 
@@ -15,6 +14,12 @@ async function requestCode(phone: Phone, email: string) {
 
 async function enterCode({ page }: Phone, code: string) {
   await page.getByLabel('Sign-in code').fill(code);
+}
+
+async function waitForMailedCode({ page, email }: Phone): Promise<string> {
+  const fetchMail = () => page.request.get(`${API_URL}/dev/mail`, { params: { to: email } });
+  await expect.poll(async () => (await fetchMail()).status()).toBe(200);
+  return (await (await fetchMail()).json()).code;
 }
 
 async function fetchServerAccount(phone: Phone) {

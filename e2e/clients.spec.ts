@@ -1,4 +1,5 @@
 import type { Phone } from './support/Phone';
+import { deleteClient } from './support/clientActions';
 import { expect, test } from './support/fixtures';
 
 function getField({ page }: Phone, name: string) {
@@ -30,7 +31,10 @@ test('acceptance 1: a client added from the empty Today appears in the list', as
 
 test('an empty app leads to a first visit with three fields and four buttons', async ({
   phone,
+  page,
 }) => {
+  // A stay created for today has already ended at 23:59.
+  await page.clock.setSystemTime('2027-01-12T09:41-05:00');
   await phone.signIn({ plan: 'free' });
 
   await fillFirstClient(phone);
@@ -90,12 +94,7 @@ for (const searchText of ['LEFEVRE', ' praline ']) {
 
 test('deleting a client removes its stay from Today', async ({ phone }) => {
   await phone.signIn({ clients: [{ stays: [{ visits: [{ photos: ['miso-1'] }] }] }] });
-  await phone.openTab('Clients');
-  await phone.pressButton(/^Marie Roy/);
-  await phone.pressButton('Edit client');
-
-  await phone.pressButton('Delete client');
-  await phone.pressButton('Delete');
+  await deleteClient(phone, 'Marie Roy');
   await phone.openTab('Today');
 
   await expect(phone.getButton('Add your first client')).toBeVisible();

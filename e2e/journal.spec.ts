@@ -3,8 +3,10 @@ import type { Page } from '@playwright/test';
 
 import { getDemoPhotoPath, type Phone } from './support/Phone';
 import { API_URL } from './support/addresses';
+import { deleteClient } from './support/clientActions';
 import { expect, test as baseTest } from './support/fixtures';
 import { copyJournalLink, revokeJournal } from './support/journalActions';
+import { endOpenStay, openStay } from './support/stayActions';
 
 const UNAVAILABLE_HEADING = { name: 'This journal is no longer available' };
 const STAY: StaySeed = {
@@ -31,7 +33,7 @@ const test = baseTest.extend<{ ownerPage: Page }>({
 
 async function signInAndShare(phone: Phone, client: ClientSeed = {}) {
   await phone.signIn({ clients: [{ stays: [STAY], ...client }] });
-  await phone.pressButton(/^Open stay: Miso/);
+  await openStay(phone);
   const url = await copyJournalLink(phone);
   await expect(phone.getText('In journal')).toBeVisible();
   return url;
@@ -95,9 +97,7 @@ test('acceptance 9: the link is no longer available 73 hours after the stay @ser
     request.post(`${API_URL}/dev/clock`, { data: { offsetSeconds }, failOnStatusCode: true });
   const url = await signInAndShare(phone);
   const scheduledExpiry = await phone.getText(/^Expires/).innerText();
-  await phone.pressButton('More actions');
-  await phone.pressButton('End stay');
-  await phone.page.getByRole('alertdialog').getByRole('button', { name: 'End stay' }).click();
+  await endOpenStay(phone);
   await expect(phone.getText(/^Expires/)).not.toHaveText(scheduledExpiry);
 
   try {
@@ -130,7 +130,7 @@ test('acceptance 12: on the Free plan, Share journal is locked behind an upgrade
   page,
 }) => {
   await phone.signIn({ plan: 'free', clients: [{ stays: [STAY] }] });
-  await phone.pressButton(/^Open stay: Miso/);
+  await openStay(phone);
   await expect(phone.getText(/^Upgrade to Pro/)).toBeVisible();
 
   await phone.pressButton('Share journal');
@@ -174,11 +174,7 @@ test('deleting a client offline closes the link on reconnect', async ({ phone, o
   const url = await signInAndShare(phone);
   await phone.setOutcomes({ network: 'offline' });
   await phone.pressButton('Back');
-  await phone.openTab('Clients');
-  await phone.pressButton(/^Marie Roy/);
-  await phone.pressButton('Edit client');
-  await phone.pressButton('Delete client');
-  await phone.pressButton('Delete');
+  await deleteClient(phone, 'Marie Roy');
   await phone.openTab('Today');
   await expect(phone.getText('Link still active')).toBeVisible();
 

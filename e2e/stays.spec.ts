@@ -2,20 +2,19 @@ import type { StaySeed, VisitSeed } from '@dev/data/seedTypes';
 
 import type { Phone } from './support/Phone';
 import { expect, test } from './support/fixtures';
+import { endOpenStay, openStay } from './support/stayActions';
 
 const YESTERDAY_VISIT: VisitSeed = { start: [-1, 9, 0], isCardSent: true };
 
-async function openStay(phone: Phone, stay: StaySeed) {
+async function signInAndOpenStay(phone: Phone, stay: StaySeed) {
   await phone.signIn({ clients: [{ stays: [stay] }] });
-  await phone.pressButton(/^Open stay: Miso/);
+  await openStay(phone);
 }
 
 test('ending a stay replaces its next visit on Today with its PDF', async ({ phone, page }) => {
-  await openStay(phone, { dayOffsets: [-1, 5], visits: [YESTERDAY_VISIT] });
+  await signInAndOpenStay(phone, { dayOffsets: [-1, 5], visits: [YESTERDAY_VISIT] });
 
-  await phone.pressButton('More actions');
-  await phone.pressButton('End stay');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'End stay' }).click();
+  await endOpenStay(phone);
   await phone.pressButton('Back');
 
   await expect(phone.getButton('Export PDF: Miso')).toBeVisible();
@@ -23,7 +22,11 @@ test('ending a stay replaces its next visit on Today with its PDF', async ({ pho
 });
 
 test('extending an ended stay allows visits again', async ({ phone }) => {
-  await openStay(phone, { dayOffsets: [-1, 5], endedAt: Date.now(), visits: [YESTERDAY_VISIT] });
+  await signInAndOpenStay(phone, {
+    dayOffsets: [-1, 5],
+    endedAt: Date.now(),
+    visits: [YESTERDAY_VISIT],
+  });
 
   await phone.pressButton('Extend stay');
   await phone.pressButton('Save stay');
@@ -41,7 +44,7 @@ test('a long timeline scrolls to its first visit without rendering them all', as
     note: `Visit number ${index + 1}.`,
     isCardSent: true,
   }));
-  await openStay(phone, { dayOffsets: [-60, 5], visits });
+  await signInAndOpenStay(phone, { dayOffsets: [-60, 5], visits });
   await phone.getText('Visit number 60.').hover();
 
   await expect(async () => {

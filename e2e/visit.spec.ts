@@ -4,6 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { getDemoPhotoPath, type Phone } from './support/Phone';
 import { addExifSegment } from './support/exifPhoto';
 import { expect, test } from './support/fixtures';
+import { openStay } from './support/stayActions';
 
 async function signInWithStay(phone: Phone, visits: VisitSeed[] = [], pet: PetSeed = {}) {
   await phone.signIn({ clients: [{ pets: [pet], stays: [{ dayOffsets: [-2, 2], visits }] }] });
@@ -107,7 +108,7 @@ test('the card shows the medication answers, except "not due"', async ({ phone, 
 
 test('a past visit is marked as entered by the sitter', async ({ phone, page }) => {
   await signInWithStay(phone);
-  await phone.pressButton(/^Open stay/);
+  await openStay(phone);
   await phone.pressButton('More actions');
   await phone.pressButton('Add a past visit');
 

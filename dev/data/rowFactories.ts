@@ -1,9 +1,10 @@
 import { clients, medications, pets } from '@/database/schema/clients';
 import { stays } from '@/database/schema/stays';
-import { medicationRecords, visits } from '@/database/schema/visits';
+import { visits } from '@/database/schema/visits';
+import { ALL_WEEKDAYS } from '@/domain/staySchedule';
 import { getScheduledEndAt } from '@/domain/stayStatus';
 import { getUtcOffsetMinutes, MINUTE_MS, toLocalDate } from '@/domain/time';
-import type { Client, Medication, MedicationRecord, Pet, Stay, Visit } from '@/domain/types';
+import type { Client, Medication, Pet, Stay, Visit } from '@/domain/types';
 import type { AccountScope } from '@/services/accountScope';
 
 export function insertClient(scope: AccountScope, overrides: Partial<Client> = {}): Client {
@@ -74,7 +75,7 @@ export function insertStay(
     scheduledEndAt: getScheduledEndAt(endDate),
     endedAt: null,
     visitsPerDay: 1,
-    visitWeekdays: [0, 1, 2, 3, 4, 5, 6],
+    visitWeekdays: ALL_WEEKDAYS,
     ...values,
   };
   scope.database.insert(stays).values(stay).run();
@@ -113,8 +114,4 @@ export function insertVisit(
   };
   scope.database.insert(visits).values(visit).run();
   return visit;
-}
-
-export function insertMedicationRecord(scope: AccountScope, record: MedicationRecord): void {
-  scope.database.insert(medicationRecords).values(record).run();
 }

@@ -1,14 +1,8 @@
-import {
-  insertClient,
-  insertMedication,
-  insertMedicationRecord,
-  insertPet,
-  insertStay,
-  insertVisit,
-} from './rowFactories';
+import { insertClient, insertMedication, insertPet, insertStay, insertVisit } from './rowFactories';
 import type { ClientSeed, DemoPhotoName, PetSeed, VisitSeed } from './seedTypes';
 
 import { findVisitDetails } from '@/database/queries/detailQueries';
+import { insertMedicationRecord } from '@/database/queries/medicationRecordQueries';
 import { photos } from '@/database/schema/visits';
 import { addLocalDays, MINUTE_MS, toInstant, toLocalDate } from '@/domain/time';
 import type { Client, EpochMs, LocalDate, Medication, Pet, Stay, Visit } from '@/domain/types';
@@ -104,7 +98,7 @@ async function seedVisit(
 
   for (const pet of pets) {
     for (const { id, name, dose } of pet.medications) {
-      insertMedicationRecord(scope, {
+      insertMedicationRecord(scope.database, {
         visitId: visit.id,
         medicationId: id,
         petName: pet.name,

@@ -1,24 +1,20 @@
 import { applyRenderingOutcome, type DeviceState } from './deviceState';
 import type { MemoryFileStorage } from './memoryFileStorage';
 
+import type { Size } from '@/domain/geometry';
 import type { CardCapture } from '@/platform/cardCapture';
 import type { ImageProcessor, TemporaryImage } from '@/platform/imageProcessor';
 import type { PhotoPicker, PhotoPickerResult } from '@/platform/photoPicker';
 
-interface ImageSize {
-  width: number;
-  height: number;
-}
-
 export interface MemoryPhotoPicker extends PhotoPicker {
   /** What the user picks next; an empty list cancels. */
-  selection: (ImageSize | 'unreadable')[];
+  selection: (Size | 'unreadable')[];
   /** What Android returns after it destroyed the activity. */
-  pendingSelection: ImageSize[];
+  pendingSelection: Size[];
 }
 
 /** An in-memory image is a JSON file that holds its size. */
-export function createMemoryImage(fileStorage: MemoryFileStorage, size: ImageSize): TemporaryImage {
+export function createMemoryImage(fileStorage: MemoryFileStorage, size: Size): TemporaryImage {
   return { ...size, uri: fileStorage.createTemporaryFile(JSON.stringify(size)) };
 }
 
@@ -26,7 +22,7 @@ export function createMemoryPhotoPicker(
   device: DeviceState,
   fileStorage: MemoryFileStorage
 ): MemoryPhotoPicker {
-  function createFile(image: ImageSize | 'unreadable'): string {
+  function createFile(image: Size | 'unreadable'): string {
     if (image === 'unreadable') return fileStorage.createTemporaryFile('not an image');
     return createMemoryImage(fileStorage, image).uri;
   }
@@ -56,7 +52,7 @@ export function createMemoryImageProcessor(
 ): ImageProcessor {
   return {
     async encodeImage(sourceUri, { maxSidePx }) {
-      const { width, height }: ImageSize = JSON.parse(fileStorage.readText(sourceUri));
+      const { width, height }: Size = JSON.parse(fileStorage.readText(sourceUri));
       const scale = Math.min(1, maxSidePx / Math.max(width, height));
       device.recordEvent({ type: 'image_encoded' });
       return createMemoryImage(fileStorage, {

@@ -1,5 +1,4 @@
-import { createSignedInPhone, type SignedInPhone } from './createSignedInPhone';
-import { seedClient, type SeededClient } from '../data/seedClient';
+import { createPhoneWithStay, type PhoneWithStay } from './createPhoneWithStay';
 import type { ClientSeed, VisitSeed } from '../data/seedTypes';
 
 import { findVisitDetails } from '@/database/queries/detailQueries';
@@ -11,9 +10,7 @@ export interface VisitOptions {
   visit?: VisitSeed;
 }
 
-export interface PhoneWithVisit extends SignedInPhone {
-  seeded: SeededClient;
-  stayId: string;
+export interface PhoneWithVisit extends PhoneWithStay {
   visitId: string;
   readDetails: () => VisitDetails;
 }
@@ -24,13 +21,9 @@ export async function createPhoneWithVisit({
   earlierVisits = [],
   visit,
 }: VisitOptions = {}): Promise<PhoneWithVisit> {
-  const phone = await createSignedInPhone();
   const visits: VisitSeed[] = [...earlierVisits, { status: 'in_progress', ...visit }];
-  const seeded = await seedClient(phone.scope, {
-    ...client,
-    stays: [{ dayOffsets: [-2, 2], visits }],
-  });
-  const { id: visitId, stayId } = seeded.visits.at(-1)!;
+  const phone = await createPhoneWithStay({ dayOffsets: [-2, 2], visits }, client);
+  const visitId = phone.seeded.visits.at(-1)!.id;
   const readDetails = () => findVisitDetails(phone.scope.database, visitId)!;
-  return { ...phone, seeded, stayId, visitId, readDetails };
+  return { ...phone, visitId, readDetails };
 }

@@ -1,4 +1,4 @@
-import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, renderAsync, waitFor } from '@testing-library/react-native';
 
 import type { TestPhone } from './createTestPhone';
 import { App } from '../../App';
@@ -15,7 +15,9 @@ type Destination = {
 export async function launchApp(phone: TestPhone, destination?: Destination): Promise<void> {
   await cleanupAsync();
   setSession({ status: 'loading' });
-  const { queryAllByRole, UNSAFE_getByType } = render(<App dependencies={phone.dependencies} />);
+  const { queryAllByRole, UNSAFE_getByType } = await renderAsync(
+    <App dependencies={phone.dependencies} />
+  );
 
   await waitFor(() => expect(queryAllByRole(/button|tab/)).not.toHaveLength(0));
   if (!destination) return;

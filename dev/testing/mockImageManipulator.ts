@@ -1,9 +1,6 @@
 import { ImageManipulator, type SaveOptions } from 'expo-image-manipulator';
 
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/domain/geometry';
 
 interface ManipulatorState {
   savedImages: (Size & SaveOptions)[];

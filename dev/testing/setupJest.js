@@ -1,3 +1,4 @@
+const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
 const timers = require('node:timers');
 require('react-native-gesture-handler/jestSetup');
 
@@ -24,7 +25,10 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 // FlashList renders no rows without measured sizes.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own hook yields to the event loop first, where a timer can render outside `act`.
+afterEach(() => cleanupAsync());
 
 // A pending garbage collection timer must not keep the Jest worker alive.
 require('@tanstack/react-query').timeoutManager.setTimeoutProvider({

@@ -1,5 +1,5 @@
-import { stubApiError } from '../support/accountSteps';
 import { expect, test } from '../support/screenshotFixtures';
+import { stubApiError } from '../support/stubApiError';
 
 test('paywall', async ({ phone, page, t, saveScreenshot }) => {
   await phone.signIn({ plan: 'free' });

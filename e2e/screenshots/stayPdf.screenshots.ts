@@ -1,4 +1,4 @@
-import { DEMO_LOGO, openSeededStay, saveOutputFile } from '../support/reportCards';
+import { DEMO_LOGO, openSeededStay } from '../support/reportCards';
 import {
   createDailyVisits,
   createDensestClient,
@@ -6,6 +6,7 @@ import {
   createTypicalVisit,
   LONGEST_BUSINESS_NAME,
 } from '../support/reportSeeds';
+import { saveOutputFile } from '../support/saveOutputFile';
 import { test } from '../support/screenshotFixtures';
 import { printExportedHtml, renderPages } from '../support/stayPdfs';
 

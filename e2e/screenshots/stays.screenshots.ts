@@ -1,21 +1,13 @@
-import type { TFunction } from 'i18next';
-
 import { getClientSeeds } from './clientSeeds';
-import type { Phone } from '../support/Phone';
 import { expect, test } from '../support/screenshotFixtures';
-import { pickDate } from '../support/stayActions';
-
-async function openStay(phone: Phone, t: TFunction, petName: string): Promise<void> {
-  await phone.page.getByRole('button', { name: t('today.openStay', { pets: petName }) }).click();
-  await expect(phone.getButton(t('stays.exportPdf'))).toBeVisible();
-}
+import { openStay, pickDate } from '../support/stayActions';
 
 test.beforeEach(async ({ phone, usesLongestContent }) => {
   await phone.signIn({ clients: getClientSeeds(usesLongestContent) });
 });
 
 test('an active stay', async ({ phone, t, saveScreenshot }) => {
-  await openStay(phone, t, 'Miso');
+  await openStay(phone, 'Miso', t);
   await saveScreenshot('stay-active');
 
   await phone.pressButton(t('common.moreActions'));
@@ -40,16 +32,16 @@ test('an active stay', async ({ phone, t, saveScreenshot }) => {
 });
 
 test('other stays', async ({ phone, t, saveScreenshot }) => {
-  await openStay(phone, t, 'Caramel');
+  await openStay(phone, 'Caramel', t);
   await saveScreenshot('stay-planned');
   await phone.pressButton(t('common.back'));
 
-  await openStay(phone, t, 'Nougat');
+  await openStay(phone, 'Nougat', t);
   await phone.getText(t('stays.timeline.notGiven')).scrollIntoViewIfNeeded();
   await saveScreenshot('stay-visit-badges');
   await phone.pressButton(t('common.back'));
 
-  await openStay(phone, t, 'Olive');
+  await openStay(phone, 'Olive', t);
   await saveScreenshot('stay-ended');
 
   await phone.pressButton(t('stays.extendStay'));

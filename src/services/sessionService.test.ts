@@ -11,7 +11,7 @@ import { readSitter } from './sitterService';
 
 import { getApiToken } from '@/api/apiClient';
 import type { Account } from '@/api/generated';
-import { clients } from '@/database/schema/clients';
+import { countClients } from '@/database/queries/clientQueries';
 import { isActiveScope, useSessionStore } from '@/store/sessionStore';
 
 let phone: SignedInPhone;
@@ -24,10 +24,6 @@ beforeEach(async () => {
 function signIn(accountOverrides: Partial<Account> = {}) {
   const account = { ...phone.server.account, ...accountOverrides };
   return completeSignIn(phone.dependencies, { token: 'next-token', account });
-}
-
-function countClients({ database }: AccountScope) {
-  return database.select().from(clients).all().length;
 }
 
 describe('startup', () => {
@@ -53,11 +49,11 @@ describe('sign-out', () => {
   });
 
   it('keeps the records for the next sign-in', async () => {
-    expect(countClients(await signIn())).toBe(1);
+    expect(countClients((await signIn()).database)).toBe(1);
   });
 
   it('hides the records from another account', async () => {
-    expect(countClients(await signIn({ id: 'other-sitter' }))).toBe(0);
+    expect(countClients((await signIn({ id: 'other-sitter' })).database)).toBe(0);
   });
 
   it('is followed by a sign-in with the current plan', async () => {
@@ -79,7 +75,7 @@ describe.each([
   });
 
   it('erases no record', async () => {
-    expect(countClients(await signIn())).toBe(1);
+    expect(countClients((await signIn()).database)).toBe(1);
   });
 });
 

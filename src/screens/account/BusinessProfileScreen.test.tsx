@@ -1,15 +1,12 @@
 import { createSignedInPhone, type SignedInPhone } from '@dev/testing/createSignedInPhone';
+import { enterText } from '@dev/testing/enterText';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { SampleReportCard } from '@/components/reportCard/SampleReportCard';
 
 let phone: SignedInPhone;
-
-function enterName(name: string) {
-  fireEvent.changeText(screen.getByLabelText('Business name'), name);
-}
 
 async function pickLogo() {
   await pressButton('Add a logo');
@@ -24,7 +21,7 @@ describe('onboarding', () => {
 
   it('requires a business name', async () => {
     await launchApp(phone);
-    enterName('   ');
+    await enterText('Business name', '   ');
 
     await pressButton('Continue');
 
@@ -34,7 +31,7 @@ describe('onboarding', () => {
   it('leads to the tabs without a connection', async () => {
     phone.device.setOutcomes({ network: 'offline' });
     await launchApp(phone);
-    enterName('Pattes de velours');
+    await enterText('Business name', 'Pattes de velours');
 
     await pressButton('Continue');
 
@@ -57,7 +54,7 @@ describe('editing', () => {
   });
 
   it('passes unsaved changes to the sample card', async () => {
-    enterName('Pattes de velours');
+    await enterText('Business name', 'Pattes de velours');
     await userEvent.press(screen.getByRole('radio', { name: 'Green' }));
     await pickLogo();
 
@@ -69,7 +66,7 @@ describe('editing', () => {
   });
 
   it('uploads the profile right after a save', async () => {
-    enterName('Pattes de velours');
+    await enterText('Business name', 'Pattes de velours');
 
     await pressButton('Save');
 
@@ -77,7 +74,7 @@ describe('editing', () => {
   });
 
   it('keeps what was typed when the save fails', async () => {
-    enterName('Pattes de velours');
+    await enterText('Business name', 'Pattes de velours');
     phone.device.setOutcomes({ storage: 'full' });
 
     await pressButton('Save');

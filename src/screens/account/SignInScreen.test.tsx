@@ -1,9 +1,10 @@
 import { FAKE_SIGN_IN_CODE } from '@dev/fakes/api/accountRoutes';
 import { createErrorResponse } from '@dev/fakes/api/fakeServer';
 import { createTestPhone, type TestPhone } from '@dev/testing/createTestPhone';
+import { enterText } from '@dev/testing/enterText';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { RESEND_DELAY_MS } from '@/domain/signIn';
 
@@ -15,12 +16,8 @@ beforeEach(async () => {
 });
 
 async function submitEmail(email = 'marie@example.com') {
-  fireEvent.changeText(screen.getByLabelText('Email address'), email);
+  await enterText('Email address', email);
   await pressButton('Email me a code');
-}
-
-async function pasteCode(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), text);
 }
 
 function findOnboardingTitle() {
@@ -63,7 +60,7 @@ describe('email step', () => {
     await submitEmail();
 
     await pressButton('I already have a code');
-    await pasteCode(FAKE_SIGN_IN_CODE);
+    await enterText('Sign-in code', FAKE_SIGN_IN_CODE);
 
     expect(await findOnboardingTitle()).toBeOnTheScreen();
   });
@@ -73,7 +70,7 @@ describe('code step', () => {
   beforeEach(() => submitEmail());
 
   it('signs in as soon as a code is pasted', async () => {
-    await pasteCode('123 456');
+    await enterText('Sign-in code', '123 456');
 
     expect(await findOnboardingTitle()).toBeOnTheScreen();
   });
@@ -86,7 +83,7 @@ describe('code step', () => {
     phone.server.routes['POST /auth/verify'] = () =>
       createErrorResponse(status, code, { retryAfterSeconds });
 
-    await pasteCode('000000');
+    await enterText('Sign-in code', '000000');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -94,7 +91,7 @@ describe('code step', () => {
   it('keeps the code for a retry after a lost connection', async () => {
     await screen.findByLabelText('Sign-in code');
     phone.device.setOutcomes({ network: 'offline' });
-    await pasteCode(FAKE_SIGN_IN_CODE);
+    await enterText('Sign-in code', FAKE_SIGN_IN_CODE);
     await screen.findByText(/Can’t reach Visitail/);
 
     phone.device.setOutcomes({ network: 'online' });
@@ -122,7 +119,7 @@ describe('code step', () => {
   it('explains a database that cannot be created', async () => {
     phone.device.setOutcomes({ storage: 'full' });
 
-    await pasteCode(FAKE_SIGN_IN_CODE);
+    await enterText('Sign-in code', FAKE_SIGN_IN_CODE);
 
     expect(await screen.findByText(/Couldn’t open your records/)).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { seedClient } from '@dev/data/seedClient';
 import { createErrorResponse } from '@dev/fakes/api/fakeServer';
 import { createSignedInPhone, type SignedInPhone } from '@dev/testing/createSignedInPhone';
+import { enterText } from '@dev/testing/enterText';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { PaywallReason } from '@/navigation/routes';
 import { purchaseProduct } from '@/services/billing/purchaseService';
@@ -103,9 +104,9 @@ it('offers a yearly subscriber only the lifetime plan', async () => {
 it('returns to the filled client form that reached the limit', async () => {
   await seedClient(phone.scope, {});
   await launchApp(phone, { name: 'ClientForm', params: {} });
-  fireEvent.changeText(await screen.findByLabelText('Owner name'), 'Luis García');
-  fireEvent.changeText(screen.getByLabelText('Phone'), '514 555 0134');
-  fireEvent.changeText(screen.getByLabelText('Pet name'), 'Bruno');
+  await enterText('Owner name', 'Luis García');
+  await enterText('Phone', '514 555 0134');
+  await enterText('Pet name', 'Bruno');
   await pressButton('Save client');
 
   await pressButton('Continue with Yearly');

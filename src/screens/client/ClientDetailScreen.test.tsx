@@ -1,9 +1,10 @@
 import { seedClient } from '@dev/data/seedClient';
 import type { ClientSeed } from '@dev/data/seedTypes';
 import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
+import { enterText } from '@dev/testing/enterText';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 async function openClient(seed: ClientSeed = {}) {
   const phone = await createSignedInPhone();
@@ -51,7 +52,7 @@ it('lists stays newest first, with the year of an older one', async () => {
 it('opens the form with the saved values on a second edit', async () => {
   await openClient();
   await pressButton('Edit client');
-  await userEvent.paste(await screen.findByLabelText('Owner name'), 'Marie Tremblay');
+  await enterText('Owner name', 'Marie Tremblay');
   await pressButton('Save client');
 
   await pressButton('Edit client');

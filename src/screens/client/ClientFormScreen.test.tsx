@@ -1,9 +1,10 @@
 import { seedClient } from '@dev/data/seedClient';
 import type { ClientSeed } from '@dev/data/seedTypes';
 import { createSignedInPhone, type SignedInPhone } from '@dev/testing/createSignedInPhone';
+import { enterText } from '@dev/testing/enterText';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { readClientProfile } from '@/services/client/clientService';
 
@@ -13,10 +14,6 @@ async function openForm(seed?: ClientSeed) {
   if (seed) await seedClient(phone.scope, { id: 'client', ...seed });
   await launchApp(phone, { name: 'ClientForm', params: { clientId: seed && 'client' } });
   return phone;
-}
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 async function saveAndReadPets({ scope }: SignedInPhone) {
@@ -40,7 +37,7 @@ it('shows a message at each blank required field', async () => {
 
 it('keeps the typed text when the save fails', async () => {
   const { device } = await openForm({});
-  await fillField('Owner name', 'Marie Tremblay');
+  await enterText('Owner name', 'Marie Tremblay');
   device.setOutcomes({ storage: 'full' });
 
   await pressButton('Save client');
@@ -53,8 +50,8 @@ it('saves a new medication', async () => {
   const phone = await openForm({});
 
   await pressButton('Add a medication');
-  await fillField('Medication', 'Insulin');
-  await fillField('Dose', '2 units');
+  await enterText('Medication', 'Insulin');
+  await enterText('Dose', '2 units');
 
   expect(await saveAndReadPets(phone)).toMatchObject([
     { medications: [{ name: 'Insulin', dose: '2 units' }] },
@@ -99,7 +96,7 @@ it('restores an archived pet with its medications', async () => {
 
 it('asks before removing a pet that was typed but not saved', async () => {
   await openForm();
-  await fillField('Pet name', 'Miso');
+  await enterText('Pet name', 'Miso');
   await pressButton('Add a pet');
 
   await pressButton('Remove pet 1');
@@ -142,7 +139,7 @@ describe('leaving', () => {
 
   it('keeps the changes after "Keep editing"', async () => {
     await openForm();
-    await fillField('Owner name', 'Marie');
+    await enterText('Owner name', 'Marie');
 
     await pressButton('Back');
     await pressButton('Keep editing');
@@ -152,7 +149,7 @@ describe('leaving', () => {
 
   it('goes back after "Discard"', async () => {
     await openForm();
-    await fillField('Owner name', 'Marie');
+    await enterText('Owner name', 'Marie');
 
     await pressButton('Back');
     await pressButton('Discard');

@@ -1,4 +1,4 @@
-import { createPhoneWithVisits } from '@dev/testing/createPhoneWithVisits';
+import { createPhoneWithStay } from '@dev/testing/createPhoneWithStay';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -6,24 +6,24 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { TimeoutError } from '@/services/runWithTimeout';
 
 const openExport = (phone) =>
-  launchApp(phone, { name: 'StayPdf', params: { stayId: phone.stay.id } });
+  launchApp(phone, { name: 'StayPdf', params: { stayId: phone.stayId } });
 const listSharedFileNames = (phone) =>
   phone.device.listEvents('file_shared').map(({ file }) => file.fileName);
 
 it('explains that a stay without a finished visit has no PDF', async () => {
-  await openExport(await createPhoneWithVisits([{ status: 'in_progress' }]));
+  await openExport(await createPhoneWithStay({ visits: [{ status: 'in_progress' }] }));
 
   expect(await screen.findByText('No finished visit yet')).toBeOnTheScreen();
 });
 
 it('says that a visit in progress is omitted', async () => {
-  await openExport(await createPhoneWithVisits([{}, { status: 'in_progress' }]));
+  await openExport(await createPhoneWithStay({ visits: [{}, { status: 'in_progress' }] }));
 
   expect(await screen.findByText('The visit in progress isn’t included.')).toBeOnTheScreen();
 });
 
 it('shares the PDF again without printing it again', async () => {
-  const phone = await createPhoneWithVisits([{}]);
+  const phone = await createPhoneWithStay({ visits: [{}] });
   await openExport(phone);
   await screen.findByRole('button', { name: 'Share PDF', busy: false });
 
@@ -34,8 +34,9 @@ it('shares the PDF again without printing it again', async () => {
 });
 
 it('reports a missing photo file and still exports', async () => {
-  const phone = await createPhoneWithVisits([{ photos: ['miso-1', 'miso-2'] }]);
-  await phone.fileStorage.deleteFile(phone.visits[0].photos[0].localUri);
+  const phone = await createPhoneWithStay({
+    visits: [{ photos: ['miso-1', 'miso-2'], hasMissingPhoto: true }],
+  });
 
   await openExport(phone);
 
@@ -46,7 +47,7 @@ it('reports a missing photo file and still exports', async () => {
 });
 
 it('shares nothing when it is cancelled during printing', async () => {
-  const phone = await createPhoneWithVisits([{}]);
+  const phone = await createPhoneWithStay({ visits: [{}] });
   let finishPrinting;
   phone.dependencies.pdfPrinter.printToFile = () =>
     new Promise((resolve) => (finishPrinting = resolve));
@@ -62,7 +63,7 @@ it.each([
   [new Error('Disk full'), /free storage/],
   [new TimeoutError('timeoutMs=1'), /took too long/],
 ])('recovers from %s on retry', async (error, expectedMessage) => {
-  const phone = await createPhoneWithVisits([{}]);
+  const phone = await createPhoneWithStay({ visits: [{}] });
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   jest.spyOn(phone.dependencies.pdfPrinter, 'printToFile').mockRejectedValueOnce(error);
   await openExport(phone);
@@ -74,13 +75,13 @@ it.each([
 });
 
 it('exports only the chosen part of a stay with more than 260 photos', async () => {
-  const phone = await createPhoneWithVisits(
-    Array.from({ length: 45 }, (_, index) => ({
+  const phone = await createPhoneWithStay({
+    visits: Array.from({ length: 45 }, (_, index) => ({
       start: [index - 45, 8, 0],
       isCardSent: true,
       photos: Array(6).fill('miso-1'),
-    }))
-  );
+    })),
+  });
   await openExport(phone);
 
   await pressButton('Export part 2 of 2');

@@ -1,4 +1,4 @@
-import { createPhoneWithVisits } from '@dev/testing/createPhoneWithVisits';
+import { createPhoneWithStay } from '@dev/testing/createPhoneWithStay';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -27,7 +27,7 @@ async function completeLayout() {
 const findCardImage = () => screen.findByLabelText(/^Report card · /);
 
 async function openPreview(visit = {}, outcomes = {}) {
-  const phone = await createPhoneWithVisits([visit]);
+  const phone = await createPhoneWithStay({ visits: [visit] });
   phone.device.setOutcomes(outcomes);
   await launchApp(phone, { name: 'CardPreview', params: { visitId: phone.visits[0].visit.id } });
   await completeLayout();
@@ -134,7 +134,7 @@ it('leads to the system settings when saving is denied', async () => {
 });
 
 it('says that a deleted visit no longer exists', async () => {
-  await launchApp(await createPhoneWithVisits([]), {
+  await launchApp(await createPhoneWithStay(), {
     name: 'CardPreview',
     params: { visitId: 'deleted' },
   });

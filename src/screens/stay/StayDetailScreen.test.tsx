@@ -1,6 +1,5 @@
-import { seedClient } from '@dev/data/seedClient';
 import type { StaySeed, VisitSeed } from '@dev/data/seedTypes';
-import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
+import { createPhoneWithStay } from '@dev/testing/createPhoneWithStay';
 import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
 import { screen } from '@testing-library/react-native';
@@ -8,13 +7,8 @@ import { screen } from '@testing-library/react-native';
 import { listClientStays } from '@/database/queries/stayQueries';
 
 async function openStay(stay: StaySeed = {}) {
-  const phone = await createSignedInPhone();
-  await seedClient(phone.scope, {
-    id: 'client',
-    pets: [{ medications: [{}] }],
-    stays: [{ id: 'stay', ...stay }],
-  });
-  await launchApp(phone, { name: 'StayDetail', params: { stayId: 'stay' } });
+  const phone = await createPhoneWithStay(stay, { id: 'client', pets: [{ medications: [{}] }] });
+  await launchApp(phone, { name: 'StayDetail', params: { stayId: phone.stayId } });
   return phone;
 }
 

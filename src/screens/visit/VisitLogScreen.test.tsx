@@ -1,4 +1,5 @@
 import { createPhoneWithVisit } from '@dev/testing/createPhoneWithVisit';
+import { enterText } from '@dev/testing/enterText';
 import { launchApp } from '@dev/testing/launchApp';
 import { openVisitLog, pressFinishVisit } from '@dev/testing/openVisitLog';
 import { pressButton } from '@dev/testing/pressButton';
@@ -6,11 +7,6 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { NoteCard } from '@/components/visit/NoteCard';
 import { CardPreviewScreen } from '@/screens/reportCard/CardPreviewScreen';
-
-async function enterText(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 describe('tasks', () => {
   it('saves every toggle of a burst that arrives before a render', async () => {
@@ -67,15 +63,20 @@ describe('tasks', () => {
 });
 
 describe('the note', () => {
+  afterEach(() => jest.useRealTimers());
+
   it('renders nothing outside the note card while it is typed', async () => {
+    // With real timers, a slow machine would count a late render of the launch.
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     const phone = await openVisitLog();
-    await screen.findByRole('button', { name: 'Finish visit', disabled: false });
+    await act(() => jest.advanceTimersByTimeAsync(5000));
     const noteElements = new Set(screen.UNSAFE_getByType(NoteCard).findAll(() => true));
     const otherElements = screen.UNSAFE_root.findAll((element) => !noteElements.has(element));
     // A component that renders gives its children new props objects.
     const initialProps = otherElements.map((element) => element.props);
 
     await userEvent.type(screen.getByLabelText('Note'), 'Purring');
+    await act(() => jest.advanceTimersByTimeAsync(5000));
 
     const renderedElements = otherElements.filter(
       (element, index) => element.props !== initialProps[index]

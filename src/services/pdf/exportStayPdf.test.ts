@@ -1,5 +1,5 @@
 import { createMemoryImage } from '@dev/fakes/memoryImages';
-import { createPhoneWithVisits } from '@dev/testing/createPhoneWithVisits';
+import { createPhoneWithStay } from '@dev/testing/createPhoneWithStay';
 
 import { exportStayPdf } from './exportStayPdf';
 
@@ -8,9 +8,9 @@ import { TimeoutError } from '@/services/runWithTimeout';
 
 const TWO_PHOTOS = { photos: ['miso-1', 'miso-2'] };
 
-function exportPdf({ scope, stay }, options = {}) {
+function exportPdf({ scope, stayId }, options = {}) {
   return exportStayPdf(scope, {
-    stayId: stay.id,
+    stayId,
     partIndex: 0,
     signal: new AbortController().signal,
     onProgress: () => {},
@@ -29,21 +29,29 @@ afterEach(() => {
 
 describe('document', () => {
   it('omits a visit in progress', async () => {
-    const phone = await createPhoneWithVisits([{}, { status: 'in_progress', note: 'Unfinished' }]);
+    const phone = await createPhoneWithStay({
+      visits: [{}, { status: 'in_progress', note: 'Unfinished' }],
+    });
 
     expect(await exportHtml(phone)).not.toContain('Unfinished');
   });
 
   it('totals the durations', async () => {
-    const phone = await createPhoneWithVisits([{ durationMinutes: 45 }, { durationMinutes: 32 }]);
+    const phone = await createPhoneWithStay({
+      visits: [{ durationMinutes: 45 }, { durationMinutes: 32 }],
+    });
 
     expect(await exportHtml(phone)).toContain('1 h 17 min');
   });
 
   it('escapes markup in every field', async () => {
     const text = '"><x-field>';
-    const phone = await createPhoneWithVisits(
-      [{ note: text, placeLabel: text, tasks: [`custom:${text}`], medicationOutcome: 'given' }],
+    const phone = await createPhoneWithStay(
+      {
+        visits: [
+          { note: text, placeLabel: text, tasks: [`custom:${text}`], medicationOutcome: 'given' },
+        ],
+      },
       { ownerName: text, pets: [{ name: text, medications: [{ name: text, dose: text }] }] }
     );
     phone.scope.database.update(sitters).set({ businessName: text }).run();
@@ -52,7 +60,7 @@ describe('document', () => {
   });
 
   it('embeds the logo once for all pages', async () => {
-    const phone = await createPhoneWithVisits([{}, {}]);
+    const phone = await createPhoneWithStay({ visits: [{}, {}] });
     const logo = createMemoryImage(phone.fileStorage, { width: 512, height: 128 });
     await phone.fileStorage.storeFile(logo.uri, 'logo.png');
     phone.scope.database.update(sitters).set({ logoUri: 'logo.png' }).run();
@@ -67,7 +75,7 @@ describe('document', () => {
     ['FR', 595],
     [null, 595],
   ])('in region %s is %i pt wide', async (regionCode, expectedWidth) => {
-    const phone = await createPhoneWithVisits([{}]);
+    const phone = await createPhoneWithStay({ visits: [{}] });
     phone.scope.deviceLocale.getRegionCode = () => regionCode;
 
     await exportPdf(phone);
@@ -76,12 +84,12 @@ describe('document', () => {
   });
 
   it('continues the visit numbers in a later part', async () => {
-    const phone = await createPhoneWithVisits(
-      Array.from({ length: 45 }, (_, index) => ({
+    const phone = await createPhoneWithStay({
+      visits: Array.from({ length: 45 }, (_, index) => ({
         start: [index - 45, 8, 0],
         photos: Array(6).fill('miso-1'),
-      }))
-    );
+      })),
+    });
 
     const html = await exportHtml(phone, { partIndex: 1 });
 
@@ -91,7 +99,7 @@ describe('document', () => {
 
 describe('photos', () => {
   it('are embedded as 640 px copies', async () => {
-    const phone = await createPhoneWithVisits([TWO_PHOTOS]);
+    const phone = await createPhoneWithStay({ visits: [TWO_PHOTOS] });
 
     const [, base64] = (await exportHtml(phone)).match(/image\/jpeg;base64,([^"]+)/);
 
@@ -99,7 +107,7 @@ describe('photos', () => {
   });
 
   it('report their progress one at a time', async () => {
-    const phone = await createPhoneWithVisits([TWO_PHOTOS]);
+    const phone = await createPhoneWithStay({ visits: [TWO_PHOTOS] });
     const preparedCounts = [];
 
     await exportPdf(phone, {
@@ -110,7 +118,7 @@ describe('photos', () => {
   });
 
   it('leave no temporary copy', async () => {
-    const phone = await createPhoneWithVisits([TWO_PHOTOS]);
+    const phone = await createPhoneWithStay({ visits: [TWO_PHOTOS] });
 
     const { file } = await exportPdf(phone);
 
@@ -118,7 +126,7 @@ describe('photos', () => {
   });
 
   it('are counted as missing when they cannot be decoded', async () => {
-    const phone = await createPhoneWithVisits([TWO_PHOTOS]);
+    const phone = await createPhoneWithStay({ visits: [TWO_PHOTOS] });
     await phone.fileStorage.writeFile(phone.visits[0].photos[0].localUri, Buffer.from('truncated'));
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
@@ -126,7 +134,9 @@ describe('photos', () => {
   });
 
   it('keep the HTML under 15 MB when 260 of them compress poorly', async () => {
-    const phone = await createPhoneWithVisits(Array(52).fill({ photos: Array(5).fill('miso-1') }));
+    const phone = await createPhoneWithStay({
+      visits: Array(52).fill({ photos: Array(5).fill('miso-1') }),
+    });
     phone.scope.imageProcessor.encodeImage = async (_uri, { quality }) => ({
       uri: phone.fileStorage.createTemporaryFile('x'.repeat(quality * 145_000)),
       width: 640,
@@ -139,7 +149,7 @@ describe('photos', () => {
 
 describe('printing', () => {
   it('does not start after a cancellation', async () => {
-    const phone = await createPhoneWithVisits([TWO_PHOTOS]);
+    const phone = await createPhoneWithStay({ visits: [TWO_PHOTOS] });
     const controller = new AbortController();
 
     await exportPdf(phone, { signal: controller.signal, onProgress: () => controller.abort() });
@@ -148,7 +158,7 @@ describe('printing', () => {
   });
 
   it('times out after two minutes', async () => {
-    const phone = await createPhoneWithVisits([{}]);
+    const phone = await createPhoneWithStay({ visits: [{}] });
     phone.device.setOutcomes({ pdfPrinting: 'timeout' });
     jest.useFakeTimers();
 
@@ -159,7 +169,7 @@ describe('printing', () => {
   });
 
   it('runs one job at a time', async () => {
-    const phone = await createPhoneWithVisits([{}]);
+    const phone = await createPhoneWithStay({ visits: [{}] });
     phone.device.setOutcomes({ pdfPrinting: 'timeout' });
     const printToFile = jest.spyOn(phone.scope.pdfPrinter, 'printToFile');
     jest.useFakeTimers();

@@ -1,12 +1,12 @@
-import { createPhoneWithVisits } from '@dev/testing/createPhoneWithVisits';
+import { createPhoneWithStay } from '@dev/testing/createPhoneWithStay';
 
 import { buildVisitReport } from './buildVisitReport';
 
 const ENGLISH = { language: 'en', uses24HourClock: false };
 
 async function createDetails(visit, medication = {}) {
-  const { visits } = await createPhoneWithVisits(
-    [{ start: [0, 7, 2], durationMinutes: 32, ...visit }],
+  const { visits } = await createPhoneWithStay(
+    { visits: [{ start: [0, 7, 2], durationMinutes: 32, ...visit }] },
     { pets: [{ medications: [medication] }] }
   );
   return visits[0];

@@ -1,4 +1,4 @@
-import { createPhoneWithVisits } from '@dev/testing/createPhoneWithVisits';
+import { createPhoneWithStay } from '@dev/testing/createPhoneWithStay';
 
 import { deliverReportCard } from './deliverReportCard';
 import { readReportCard } from './readReportCard';
@@ -7,7 +7,7 @@ import { visits } from '@/database/schema/visits';
 import { getContentSignature } from '@/domain/cardContent';
 
 async function createPhoneWithCard(client = {}) {
-  const phone = await createPhoneWithVisits([{}], client);
+  const phone = await createPhoneWithStay({ visits: [{}] }, client);
   const visitId = phone.visits[0].visit.id;
   const card = {
     uri: 'file:///card.jpg',

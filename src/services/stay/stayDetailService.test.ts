@@ -1,13 +1,11 @@
-import { seedClient } from '@dev/data/seedClient';
 import type { VisitSeed } from '@dev/data/seedTypes';
-import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
+import { createPhoneWithStay } from '@dev/testing/createPhoneWithStay';
 import { listQueryPlanSteps } from '@dev/testing/listQueryPlanSteps';
 
 import { readStayOverview, readTimelinePage } from './stayDetailService';
 
 async function createScope(visits: VisitSeed[]) {
-  const { scope } = await createSignedInPhone();
-  await seedClient(scope, { stays: [{ id: 'stay', dayOffsets: [-30, 0], visits }] });
+  const { scope } = await createPhoneWithStay({ id: 'stay', dayOffsets: [-30, 0], visits });
   return scope;
 }
 

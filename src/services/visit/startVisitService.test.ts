@@ -1,6 +1,5 @@
-import { seedClient } from '@dev/data/seedClient';
 import type { StaySeed } from '@dev/data/seedTypes';
-import { createSignedInPhone } from '@dev/testing/createSignedInPhone';
+import { createPhoneWithStay } from '@dev/testing/createPhoneWithStay';
 import { TEST_START_TIME } from '@dev/testing/createTestPhone';
 
 import { finishVisit } from './finishVisitService';
@@ -10,12 +9,6 @@ import { deleteVisit } from './visitLogService';
 import { MAX_VISITS_PER_STAY } from '@/config/limits';
 import { findStay } from '@/database/queries/stayQueries';
 import { findVisitInProgress } from '@/database/queries/visitQueries';
-
-async function createPhoneWithStay(staySeed: StaySeed = {}) {
-  const phone = await createSignedInPhone();
-  const { stays } = await seedClient(phone.scope, { stays: [staySeed] });
-  return { ...phone, stayId: stays[0]!.id };
-}
 
 it('saves the visit at once, with the time and the UTC offset', async () => {
   const { scope, stayId } = await createPhoneWithStay();
