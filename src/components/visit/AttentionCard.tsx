@@ -1,16 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { SwitchRow } from '@/components/common/SwitchRow';
+import { SPACING } from '@/config/theme';
 import { useContactOwner } from '@/hooks/client/useContactOwner';
 import { useAccountMutation } from '@/hooks/useAccountMutation';
 import { setNeedsAttention, type VisitLog } from '@/services/visit/visitLogService';
 
-export function AttentionCard({ visit, client }: Pick<VisitLog, 'visit' | 'client'>) {
+interface AttentionCardProps extends Pick<VisitLog, 'visit' | 'client'> {
+  /** Called once the offer to call is laid out, when the sitter has just turned the switch on. */
+  onExpand: () => void;
+}
+
+export function AttentionCard({ visit, client, onExpand }: AttentionCardProps) {
   const { t } = useTranslation();
-  const { mutate } = useAccountMutation(setNeedsAttention);
+  const { mutate, isIdle } = useAccountMutation(setNeedsAttention);
   const contactOwner = useContactOwner(client.phone);
 
   return (
@@ -24,7 +31,7 @@ export function AttentionCard({ visit, client }: Pick<VisitLog, 'visit' | 'clien
         onChange={(needsAttention) => mutate({ visitId: visit.id, needsAttention })}
       />
       {visit.needsAttention && (
-        <>
+        <View style={styles.offer} onLayout={isIdle ? undefined : onExpand}>
           <Banner tone="warning" icon="create" message={t('visit.attention.advice')} />
           <Button
             variant="soft"
@@ -33,8 +40,12 @@ export function AttentionCard({ visit, client }: Pick<VisitLog, 'visit' | 'clien
             label={t('visit.attention.call')}
             onPress={() => contactOwner('call')}
           />
-        </>
+        </View>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { gap: SPACING.md },
+});

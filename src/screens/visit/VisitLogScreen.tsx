@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
@@ -22,6 +24,7 @@ export function VisitLogScreen({ route }: ScreenProps<'VisitLog'>) {
   const { visitId } = route.params;
   const { language } = useInterfaceLocale();
   const query = useVisitLog(visitId);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   return (
     <QueryContent key={visitId} query={query} fallbackHeader={<ScreenHeader />}>
@@ -36,6 +39,7 @@ export function VisitLogScreen({ route }: ScreenProps<'VisitLog'>) {
           }
           footer={<FinishVisitButton visit={log.visit} />}
           contentStyle={styles.content}
+          scrollRef={scrollRef}
         >
           <VisitSummary visit={log.visit} />
           <PetNotes pets={log.pets} />
@@ -43,7 +47,11 @@ export function VisitLogScreen({ route }: ScreenProps<'VisitLog'>) {
           <MedicationCard visitId={visitId} entries={log.medicationEntries} />
           <PhotosCard visitId={visitId} photos={log.photos} />
           <NoteCard visitId={visitId} client={log.client} />
-          <AttentionCard visit={log.visit} client={log.client} />
+          <AttentionCard
+            visit={log.visit}
+            client={log.client}
+            onExpand={() => scrollRef.current?.scrollToEnd()}
+          />
         </Screen>
       )}
     </QueryContent>
