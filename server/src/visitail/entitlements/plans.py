@@ -10,7 +10,6 @@ from sqlalchemy.orm import Session
 from visitail.accounts.models import Plan, Sitter
 from visitail.accounts.queries import lock_sitter
 from visitail.context import AppContext
-from visitail.database import run_after_commit
 from visitail.entitlements.models import Entitlement
 from visitail.entitlements.schemas import EntitlementResponse
 from visitail.entitlements.stores.protocol import ProductId, PurchaseStatus
@@ -44,10 +43,7 @@ def update_plan(context: AppContext, session: Session, sitter_id: UUID) -> Itera
     current_entitlement = find_current_entitlement(session, sitter_id)
     set_plan(sitter, current_entitlement)
     if _get_comparable_fields(current_entitlement) != _get_comparable_fields(previous_entitlement):
-        run_after_commit(
-            session,
-            lambda: context.event_publisher.publish_event(sitter_id, EntitlementUpdatedEvent()),
-        )
+        context.event_publisher.publish_after_commit(session, sitter_id, EntitlementUpdatedEvent())
 
 
 def _get_comparable_fields(entitlement: EntitlementResponse | None) -> dict[str, object] | None:

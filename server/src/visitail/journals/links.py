@@ -9,11 +9,10 @@ from sqlalchemy.orm import Session
 
 from visitail.accounts.queries import lock_sitter
 from visitail.context import AppContext
-from visitail.database import run_after_commit
 from visitail.errors import ApiError, ErrorCode
 from visitail.events.schemas import JournalExpiredEvent
 from visitail.journals import queries
-from visitail.journals.models import LINK_GRACE_PERIOD, Journal, Link, LinkState
+from visitail.journals.models import Journal, Link, LinkState
 from visitail.journals.schemas import JournalLink
 from visitail.photos.models import Photo
 from visitail.photos.service import delete_photos
@@ -58,7 +57,7 @@ def share_journal(context: AppContext, session: Session, sitter_id: UUID, stay_i
     if journal is None:
         raise queries.build_journal_not_found_error(stay_id)
     now = context.clock.get_current_time()
-    expires_at = journal.ends_at + LINK_GRACE_PERIOD
+    expires_at = journal.link_expires_at
     if expires_at <= now:
         raise ApiError(ErrorCode.JOURNAL_EXPIRED, f"The link would have expired at {expires_at}")
     link = Link(
@@ -79,7 +78,7 @@ def shorten_link(
     if link := lock_active_link(context, session, sitter_id, stay_id):
         journal = session.get_one(Journal, stay_id)
         journal.ends_at = min(journal.ends_at, ended_at, context.clock.get_current_time())
-        link.expires_at = journal.ends_at + LINK_GRACE_PERIOD
+        link.expires_at = journal.link_expires_at
 
 
 def revoke_journal(context: AppContext, session: Session, sitter_id: UUID, stay_id: UUID) -> None:
@@ -99,7 +98,7 @@ def expire_link(context: AppContext, session: Session, link: Link) -> None:
     link.is_closed = True
     delete_journal(session, link.stay_id)
     event = JournalExpiredEvent(stay_id=link.stay_id)
-    run_after_commit(session, lambda: context.event_publisher.publish_event(link.sitter_id, event))
+    context.event_publisher.publish_after_commit(session, link.sitter_id, event)
 
 
 def delete_journal(session: Session, stay_id: UUID) -> None:

@@ -40,6 +40,10 @@ class Journal(Base):
     content_version: Mapped[UUID]
     """Changes with each snapshot and each uploaded photo; part of the page's ETag."""
 
+    @property
+    def link_expires_at(self) -> datetime:
+        return self.ends_at + LINK_GRACE_PERIOD
+
     def mark_updated(self, now: datetime) -> None:
         self.updated_at = now
         self.content_version = uuid4()

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from visitail.context import AppContext
 from visitail.errors import ApiError, ErrorCode
 from visitail.journals.links import build_journal_link, lock_active_link
-from visitail.journals.models import LINK_GRACE_PERIOD, Journal, JournalVisit
+from visitail.journals.models import Journal, JournalVisit
 from visitail.journals.queries import find_journal, find_latest_link
 from visitail.journals.schemas import SnapshotReceipt
 from visitail.journals.snapshot_schemas import Snapshot, SnapshotVisit, VisitStatus
@@ -37,7 +37,7 @@ def save_snapshot(
 
     if active_link is not None:
         active_link.lang = journal.lang
-        active_link.expires_at = journal.ends_at + LINK_GRACE_PERIOD
+        active_link.expires_at = journal.link_expires_at
     latest_link = active_link or find_latest_link(session, sitter_id, stay_id)
     return SnapshotReceipt(
         revision=journal.revision,

@@ -36,8 +36,8 @@ def delete_unlinked_snapshots(context: AppContext) -> None:
 
 
 def delete_unlisted_photos(context: AppContext) -> None:
-    cutoff = context.clock.get_current_time() - ORPHAN_RETENTION
-    is_due = Photo.stay_id.is_(None) & (Photo.uploaded_at <= cutoff)
+    cutoff_time = context.clock.get_current_time() - ORPHAN_RETENTION
+    is_due = Photo.stay_id.is_(None) & (Photo.uploaded_at <= cutoff_time)
     with begin_transaction(context.engine) as session:
         sitter_ids = _lock_idle_sitters(session, select(Photo.sitter_id).where(is_due))
         delete_photos(session, is_due, Photo.sitter_id.in_(sitter_ids))

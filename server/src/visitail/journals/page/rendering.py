@@ -13,16 +13,16 @@ _FIRST_LETTER_OF_WORD = re.compile(r"([^\W_])\S*")
 
 
 def render_journal(
-    shared: SharedJournal, visit_page: VisitPage, now: datetime, *, is_first_page: bool
+    shared_journal: SharedJournal, visit_page: VisitPage, now: datetime, *, is_first_page: bool
 ) -> str:
-    template = _ENVIRONMENTS[shared.journal.lang].get_template("journal.html")
+    template = _ENVIRONMENTS[shared_journal.journal.lang].get_template("journal.html")
     return template.render(
-        path=f"/j/{shared.link.token}",
-        sitter=shared.sitter,
-        business_name=shared.sitter.business_name or "",
-        journal=shared.journal,
-        phase=get_journal_phase(shared, now),
-        status=build_page_status(shared, now),
+        path=f"/j/{shared_journal.link.token}",
+        sitter=shared_journal.sitter,
+        business_name=shared_journal.sitter.business_name or "",
+        journal=shared_journal.journal,
+        phase=get_journal_phase(shared_journal, now),
+        status=build_page_status(shared_journal, now),
         visit_page=visit_page,
         is_first_page=is_first_page,
     )

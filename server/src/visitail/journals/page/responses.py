@@ -30,7 +30,7 @@ _PRIVATE_HEADERS = {
 def build_conditional_response(
     request: Request, version: str, media_type: str, load_content: Callable[[], str | bytes]
 ) -> Response:
-    """Answer 304, without calling `load_content`, when the browser already holds `version`."""
+    """Return 304, without calling `load_content`, when the browser already holds `version`."""
     # The tag is weak because gzip changes the bytes.
     headers = _PRIVATE_HEADERS | {"ETag": f'W/"{version}"'}
     if f'"{version}"' in request.headers.get("if-none-match", ""):

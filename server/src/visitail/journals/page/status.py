@@ -25,29 +25,29 @@ class PageStatus(ApiSchema):
     updated_label: str
 
 
-def get_journal_phase(shared: SharedJournal, now: datetime) -> JournalPhase:
-    if not shared.sitter.is_pro(now):
+def get_journal_phase(shared_journal: SharedJournal, now: datetime) -> JournalPhase:
+    if not shared_journal.sitter.is_pro(now):
         return JournalPhase.NO_LONGER_UPDATED
-    if shared.journal.in_progress_start_label is not None:
+    if shared_journal.journal.in_progress_start_label is not None:
         return JournalPhase.VISIT_IN_PROGRESS
-    if shared.journal.ends_at <= now:
+    if shared_journal.journal.ends_at <= now:
         return JournalPhase.ENDED
     return JournalPhase.LIVE
 
 
-def build_page_status(shared: SharedJournal, now: datetime) -> PageStatus:
+def build_page_status(shared_journal: SharedJournal, now: datetime) -> PageStatus:
     version_parts = (
         ASSETS_VERSION,
-        shared.journal.content_version,
-        get_journal_phase(shared, now),
-        shared.sitter.accent_color,
-        shared.sitter.logo_version,
-        shared.sitter.business_name,
+        shared_journal.journal.content_version,
+        get_journal_phase(shared_journal, now),
+        shared_journal.sitter.accent_color,
+        shared_journal.sitter.logo_version,
+        shared_journal.sitter.business_name,
     )
-    age_minutes = (now - shared.journal.updated_at) // timedelta(minutes=1)
+    age_minutes = (now - shared_journal.journal.updated_at) // timedelta(minutes=1)
     return PageStatus(
         version=compute_digest(*version_parts),
-        updated_label=_format_updated_label(shared.journal.lang, age_minutes),
+        updated_label=_format_updated_label(shared_journal.journal.lang, age_minutes),
     )
 
 

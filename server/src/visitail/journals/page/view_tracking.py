@@ -4,7 +4,6 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from visitail.context import AppContext
-from visitail.database import run_after_commit
 from visitail.events.schemas import JournalViewedEvent
 from visitail.journals.models import Link
 
@@ -18,4 +17,4 @@ def record_view(context: AppContext, session: Session, link: Link) -> None:
         return
     session.execute(update(Link).filter_by(id=link.id).values(last_viewed_at=now))
     event = JournalViewedEvent(stay_id=link.stay_id, viewed_at=now)
-    run_after_commit(session, lambda: context.event_publisher.publish_event(link.sitter_id, event))
+    context.event_publisher.publish_after_commit(session, link.sitter_id, event)
