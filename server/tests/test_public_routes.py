@@ -2,7 +2,6 @@
 
 import pytest
 
-from tests.support.images import create_jpeg
 from tests.support.journals import StayClient, build_photo, build_visit, find_photo_paths
 from visitail.accounts.models import Plan
 
@@ -27,7 +26,7 @@ HEADER_NAMES = [
 def photo_path(api_client, create_sitter, create_auth_headers, clock):
     headers = create_auth_headers(create_sitter(plan=Plan.PRO_LIFETIME))
     stay = StayClient(api_client, headers, clock.get_current_time())
-    stay.send_request("PUT", "/account/logo", files={"file": create_jpeg()}).raise_for_status()
+    stay.upload_logo().raise_for_status()
     url = stay.share_journal(visits=[build_visit(photos=[build_photo()])])
     return find_photo_paths(api_client.get(url).text)[0]
 

@@ -3,6 +3,7 @@ from sqlalchemy import func, select
 
 from tests.support.journals import StayClient, build_photo, build_visit
 from visitail.accounts.models import Plan
+from visitail.auth.tokens import create_token
 from visitail.database import begin_transaction
 from visitail.models import Journal, JournalVisit, Photo
 from visitail.tasks import PERIODIC_TASK_INTERVALS
@@ -41,6 +42,11 @@ def photo_key():
 def visits(photo_key):
     """One visit with one photo."""
     return [build_visit(photos=[build_photo(key=photo_key)])]
+
+
+@pytest.fixture
+def authenticate_message(context, sitter):
+    return {"type": "authenticate", "token": create_token(context, sitter.id)}
 
 
 @pytest.fixture

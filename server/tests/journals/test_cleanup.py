@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.images import create_jpeg
 from tests.support.journals import GRACE_PERIOD, STAY_DURATION, find_photo_paths
 
 
@@ -30,7 +29,7 @@ def test_closing_a_link_removes_its_rows_and_files(
 @pytest.mark.parametrize("resource", ["page", "status", "logo", "photo"])
 def test_cached_url_stops_working_with_its_link(api_client, stay, visits, close_link, resource):
     url = stay.share_journal(visits=visits)
-    stay.send_request("PUT", "/account/logo", files={"file": ("logo.jpg", create_jpeg())})
+    stay.upload_logo()
     [photo_path] = find_photo_paths(api_client.get(url).text)
     urls = {"page": url, "status": f"{url}/status", "logo": f"{url}/logo", "photo": photo_path}
     etag = api_client.get(urls[resource]).raise_for_status().headers.get("ETag", "")

@@ -36,7 +36,9 @@ def test_newest_of_concurrent_snapshots_is_served(api_client, stay, attempt):
     assert "Revision 5" in api_client.get(url).text
 
 
-def test_one_of_two_sitters_gets_a_contested_stay_id(stay, create_stay, other_sitter, attempt):
+def test_only_one_of_two_sitters_can_publish_the_same_stay_id(
+    stay, create_stay, other_sitter, attempt
+):
     other_stay = create_stay(other_sitter, stay.id)
 
     responses = run_concurrently(call, [stay.upload_snapshot, other_stay.upload_snapshot])

@@ -4,7 +4,6 @@ import pytest
 from starlette.websockets import WebSocketDisconnect
 
 from tests.support.journals import GRACE_PERIOD, STAY_DURATION
-from visitail.auth.tokens import create_token
 from visitail.events import router
 from visitail.events.schemas import EntitlementUpdatedEvent
 
@@ -22,9 +21,9 @@ def websocket(api_client):
 
 
 @pytest.fixture
-def receive_events(websocket, context, sitter):
+def receive_events(websocket, authenticate_message, context, sitter):
     """Return the events so far. A sentinel event marks their end, so no test waits on a timeout."""
-    websocket.send_json({"type": "authenticate", "token": create_token(context, sitter.id)})
+    websocket.send_json(authenticate_message)
     assert websocket.receive_json() == {"type": "ready"}
 
     def receive_events():

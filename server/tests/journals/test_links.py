@@ -134,7 +134,7 @@ def test_link_shared_after_a_revocation_gets_all_its_photos(
     assert [api_client.get(path).status_code for path in photo_paths] == [200]
 
 
-def test_cleanup_of_an_expired_link_spares_the_snapshot_of_the_next_share(
+def test_cleanup_of_an_expired_link_keeps_the_snapshot_of_the_next_share(
     stay, clock, run_periodic_tasks
 ):
     stay.share_journal()

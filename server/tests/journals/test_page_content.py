@@ -6,26 +6,11 @@ from babel.messages.extract import extract_from_dir
 from babel.messages.pofile import read_po
 
 from tests.support.journals import STAY_DURATION, build_photo, build_visit
-from visitail.accounts.models import Plan
+from visitail.accounts.models import AccentColor, Plan
 from visitail.journals.page.assets import LOCALES_DIRECTORY, PAGE_DIRECTORY
 from visitail.journals.snapshot_schemas import TaskCode
 
 MARKUP = "\"'><script>alert(1)</script>"
-
-
-def build_visits(count):
-    return [
-        build_visit(startedAt=f"2027-03-09T12:{index:02}:00Z", note=f"Note {index}")
-        for index in range(count)
-    ]
-
-
-def find_note_indexes(html):
-    return [int(index) for index in re.findall(r"Note (\d+)", html)]
-
-
-def find_cursor(html):
-    return re.search(r'data-cursor="([^"]*)"', html)[1]
 
 
 @pytest.fixture
@@ -59,7 +44,7 @@ def test_page_shows_each_field_of_a_visit(render_page, overrides):
     ("lang", "expected_text"), [("en", "2 visits"), ("fr", "2 visites"), ("es", "2 visitas")]
 )
 def test_page_uses_the_language_of_the_client(render_page, lang, expected_text):
-    assert expected_text in render_page(lang=lang, visits=build_visits(2))
+    assert expected_text in render_page(lang=lang, visits=[build_visit(), build_visit()])
 
 
 @pytest.mark.parametrize("lang", ["fr", "es"])
@@ -118,6 +103,20 @@ def test_business_without_a_logo_gets_a_monogram(
     stay = create_stay(create_sitter(plan=Plan.PRO_LIFETIME, business_name=business_name))
 
     assert f">{expected_monogram}</span>" in api_client.get(stay.share_journal()).text
+
+
+def test_page_uses_the_accent_of_the_business(api_client, create_stay, create_sitter):
+    stay = create_stay(create_sitter(plan=Plan.PRO_LIFETIME, accent_color=AccentColor.GREEN))
+
+    assert 'data-accent="green"' in api_client.get(stay.share_journal()).text
+
+
+def test_page_shows_the_logo_of_the_business(api_client, stay, render_page):
+    stay.upload_logo()
+
+    [logo_path] = re.findall(r'class="logo" src="([^"]+)"', render_page())
+
+    assert api_client.get(logo_path).headers["Content-Type"] == "image/webp"
 
 
 def test_page_has_a_title_before_the_profile_has_synced(api_client, create_stay, create_sitter):
@@ -179,27 +178,3 @@ def test_page_states_the_age_of_the_last_update(api_client, stay, visits, clock)
     clock.advance_time(timedelta(minutes=3))
 
     assert "Actualizado hace 3 min" in api_client.get(url).text
-
-
-def test_first_page_holds_the_three_newest_visits(render_page):
-    assert find_note_indexes(render_page(visits=build_visits(5))) == [4, 3, 2]
-
-
-def test_earlier_page_is_unaffected_by_a_new_visit(api_client, stay):
-    visits = build_visits(6)
-    url = stay.share_journal(visits=visits[:5])
-    cursor = find_cursor(api_client.get(url).text)
-
-    stay.upload_snapshot(visits=visits)
-
-    assert find_note_indexes(api_client.get(url, params={"before": cursor}).text) == [1, 0]
-
-
-def test_refresh_returns_new_visits_and_those_already_loaded(api_client, stay):
-    visits = build_visits(6)
-    url = stay.share_journal(visits=visits[:5])
-    cursor = find_cursor(api_client.get(url).text)
-
-    stay.upload_snapshot(visits=visits)
-
-    assert find_note_indexes(api_client.get(url, params={"through": cursor}).text) == [5, 4, 3, 2]

@@ -3,7 +3,6 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.images import create_jpeg
 from tests.support.journals import STAY_DURATION, find_photo_paths
 from tests.support.requests import get_error
 
@@ -18,7 +17,6 @@ def private_url(request, api_client, stay, visits):
 
 @pytest.fixture(params=["snapshot", "photo", "name", "accent", "logo", "stay end", "plan end"])
 def change_page(request, stay, photo_key, clock, end_pro_plan):
-    logo_files = {"file": ("logo.jpg", create_jpeg())}
     return {
         "snapshot": stay.upload_snapshot,
         "photo": lambda: stay.upload_photo(photo_key),
@@ -26,7 +24,7 @@ def change_page(request, stay, photo_key, clock, end_pro_plan):
         "accent": lambda: stay.send_request(
             "PUT", "/account", json=PROFILE | {"accentColor": "blue"}
         ),
-        "logo": lambda: stay.send_request("PUT", "/account/logo", files=logo_files),
+        "logo": stay.upload_logo,
         "stay end": lambda: clock.advance_time(STAY_DURATION),
         "plan end": end_pro_plan,
     }[request.param]
@@ -43,6 +41,15 @@ def change_page(request, stay, photo_key, clock, end_pro_plan):
 )
 def test_response_is_private(api_client, private_url, header, expected_value):
     assert api_client.get(private_url).headers.get(header) == expected_value
+
+
+def test_content_security_policy_allows_no_inline_code_or_other_origin(api_client, private_url):
+    policy = api_client.get(private_url).headers["Content-Security-Policy"]
+
+    sources_by_directive = dict(directive.split(" ", 1) for directive in policy.split("; "))
+
+    assert sources_by_directive["default-src"] == "'none'"
+    assert set(sources_by_directive.values()) == {"'none'", "'self'", "data:"}
 
 
 def test_unchanged_resource_is_not_sent_again(api_client, private_url):

@@ -70,6 +70,9 @@ class StayClient:
         file = ("photo.jpg", create_jpeg() if content is None else content, "image/jpeg")
         return self.send_request("PUT", f"/photos/{key}", files={"file": file})
 
+    def upload_logo(self):
+        return self.send_request("PUT", "/account/logo", files={"file": create_jpeg()})
+
     def create_link(self):
         return self.send_request("POST", f"/stays/{self.id}/link")
 
