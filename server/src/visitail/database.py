@@ -19,6 +19,8 @@ from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
 CONNECTION_POOL_SIZE = 15
+# For transactions that reserve no pool capacity: those of the journal page and of `/events`.
+OVERFLOW_CONNECTION_COUNT = 5
 _AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 
@@ -59,7 +61,7 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         pool_pre_ping=True,
         pool_size=CONNECTION_POOL_SIZE,
-        max_overflow=5,
+        max_overflow=OVERFLOW_CONNECTION_COUNT,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
     )
 

@@ -1,11 +1,14 @@
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from threading import Barrier, Event
 
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
 from tests.support.journals import find_photo_paths
 from tests.support.requests import get_error
-from visitail.auth.tokens import create_token
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS
+from visitail.database import CONNECTION_POOL_SIZE
 from visitail.errors import ApiError
 
 
@@ -30,8 +33,30 @@ def simulate_storage_outage(settings):
 
 
 @pytest.fixture
-def authenticate_message(context, sitter):
-    return {"type": "authenticate", "token": create_token(context, sitter.id)}
+def executor(api_client):
+    """Depends on `api_client`, so that its requests finish before the client closes."""
+    with ThreadPoolExecutor(CONNECTION_POOL_SIZE + 1) as executor:
+        yield executor
+
+
+@pytest.fixture
+def stall_photo_reads(api_client, executor, context, monkeypatch):
+    """Start one request for each pooled connection, and block all in storage until teardown."""
+    reads_started = Barrier(CONNECTION_POOL_SIZE + 1, timeout=WAIT_TIMEOUT_SECONDS)
+    storage_recovered = Event()
+
+    def wait_for_recovery(_key):
+        reads_started.wait()
+        storage_recovered.wait()
+
+    def stall_photo_reads(path):
+        monkeypatch.setattr(context.storage, "get_object", wait_for_recovery)
+        for _ in range(CONNECTION_POOL_SIZE):
+            executor.submit(api_client.get, path)
+        reads_started.wait()
+
+    yield stall_photo_reads
+    storage_recovered.set()
 
 
 def test_upload_is_not_acknowledged_during_a_storage_outage(
@@ -72,6 +97,18 @@ def test_revocation_takes_effect_during_a_storage_outage(
         stay.revoke_link()
 
         assert api_client.get(url).status_code == 410
+
+
+def test_stalled_photo_reads_do_not_block_a_revocation(
+    api_client, stay, visits, executor, stall_photo_reads
+):
+    [path] = find_photo_paths(api_client.get(stay.share_journal(visits=visits)).text)
+    stall_photo_reads(path)
+
+    # TestClient has no timeout of its own.
+    response = executor.submit(stay.revoke_link).result(WAIT_TIMEOUT_SECONDS)
+
+    assert response.status_code == 204
 
 
 def test_cleanup_that_failed_during_a_storage_outage_completes_afterwards(
