@@ -21,6 +21,8 @@ from visitail.schemas import ApiSchema
 
 MAX_CUSTOM_TASK_COUNT = 4
 MAX_CUSTOM_TASK_LENGTH = 30
+# The app limits neither a geocoded place label nor the archived pets in a title.
+MAX_LABEL_LENGTH = 2000
 MAX_SAFE_INTEGER = 2**53 - 1
 SUPPORTED_YEARS = range(2000, 2200)
 
@@ -39,7 +41,7 @@ def _normalize_instant(instant: dt.datetime) -> dt.datetime:
 
 
 _STORABLE_TEXT = BeforeValidator(_remove_unstorable_characters)
-Label = Annotated[str, Field(min_length=1, max_length=300), _STORABLE_TEXT]
+Label = Annotated[str, Field(min_length=1, max_length=MAX_LABEL_LENGTH), _STORABLE_TEXT]
 Instant = Annotated[AwareDatetime, AfterValidator(_normalize_instant)]
 PixelLength = Annotated[int, Field(ge=1, le=65_535)]
 
@@ -125,7 +127,7 @@ class Snapshot(SnapshotSchema):
     revision: Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
     """Increases whenever the content changes."""
     lang: Language
-    title: Annotated[str, Field(min_length=1, max_length=600), _STORABLE_TEXT]
+    title: Label
     """The pets' names."""
     scheduled_end_at: Instant
     ended_at: Instant | None
