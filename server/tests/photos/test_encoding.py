@@ -1,5 +1,7 @@
 import struct
 import zlib
+from contextlib import contextmanager
+from threading import Barrier
 
 import pytest
 from hypothesis import given
@@ -7,6 +9,8 @@ from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms
 
 from tests.support.images import create_jpeg, decode_image, encode_image
+from tests.support.requests import run_concurrently
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS
 from visitail.errors import ApiError, ErrorCode
 from visitail.photos.encoding import (
     PhotoVariant,
@@ -133,6 +137,26 @@ def test_logo_thumbnail_keeps_transparency_and_aspect_ratio():
 )
 def test_pixel_count_is_checked_before_decoding(size):
     assert get_error_code(create_png_with_declared_size(*size)) is ErrorCode.IMAGE_TOO_LARGE
+
+
+def test_at_most_two_uploads_are_decoded_concurrently(monkeypatch):
+    open_image = Image.open
+    open_files, open_file_counts = set(), []
+    pair_opened = Barrier(2, timeout=WAIT_TIMEOUT_SECONDS)
+
+    @contextmanager
+    def open_and_count_image(file, **options):
+        open_files.add(file)
+        open_file_counts.append(len(open_files))
+        pair_opened.wait()
+        yield open_image(file, **options)
+        open_files.remove(file)
+
+    monkeypatch.setattr(Image, "open", open_and_count_image)
+
+    run_concurrently(encode_logo, [create_jpeg((1600, 1200))] * 8)
+
+    assert max(open_file_counts) == 2
 
 
 @pytest.mark.parametrize("image_format", ["GIF", "TIFF", "WEBP"])

@@ -4,6 +4,7 @@ import struct
 from contextlib import suppress
 from enum import StrEnum
 from io import BytesIO
+from threading import BoundedSemaphore
 
 from PIL import ExifTags, Image, ImageCms, ImageOps
 
@@ -21,6 +22,10 @@ LOGO_THUMBNAIL_BOUNDS_PX = (360, 132)
 JPEG_QUALITY = 85
 WEBP_QUALITY = 70
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+# Bounds the memory of a process: a PNG of a few kilobytes can hold MAX_PIXEL_COUNT pixels.
+MAX_CONCURRENT_DECODE_COUNT = 2
+
+_decode_semaphore = BoundedSemaphore(MAX_CONCURRENT_DECODE_COUNT)
 
 
 class PhotoVariant(StrEnum):
@@ -46,8 +51,10 @@ def encode_logo(content: bytes) -> bytes:
     return _encode_image(_decode_image(content, LOGO_SIZE_PX), "PNG")
 
 
-def encode_logo_thumbnail(content: bytes) -> bytes:
-    return _encode_thumbnail(_decode_image(content, LOGO_SIZE_PX), LOGO_THUMBNAIL_BOUNDS_PX)
+def encode_logo_thumbnail(stored_logo: bytes) -> bytes:
+    """`stored_logo` is the output of `encode_logo`, so it needs no validation."""
+    with Image.open(BytesIO(stored_logo)) as image:
+        return _encode_thumbnail(image, LOGO_THUMBNAIL_BOUNDS_PX)
 
 
 def _decode_image(content: bytes, max_size_px: int) -> Image.Image:
@@ -59,12 +66,12 @@ def _decode_image(content: bytes, max_size_px: int) -> Image.Image:
         )
     try:
         # Image.open reads only the header, so the pixel count is checked before decoding.
-        with Image.open(BytesIO(content), formats=("JPEG", "PNG")) as source:
+        with _decode_semaphore, Image.open(BytesIO(content), formats=("JPEG", "PNG")) as source:
             pixel_count = source.width * source.height
             if pixel_count > MAX_PIXEL_COUNT or max(source.size) > MAX_SOURCE_SIZE_PX:
                 raise Image.DecompressionBombError
             source.draft(None, (max_size_px, max_size_px))
-            image = _shrink_image(_convert_to_srgb(source), (max_size_px, max_size_px))
+            image = _downscale_image(_convert_to_srgb(source), (max_size_px, max_size_px))
             image.info.clear()
             _apply_orientation(source, image)
             return image
@@ -99,7 +106,7 @@ def _convert_to_srgb(source: Image.Image) -> Image.Image:
     return image
 
 
-def _shrink_image(image: Image.Image, bounds_px: tuple[int, int]) -> Image.Image:
+def _downscale_image(image: Image.Image, bounds_px: tuple[int, int]) -> Image.Image:
     """Unlike Image.thumbnail, never reduce the short side of a narrow image to 0 px."""
     scale = min(1, bounds_px[0] / image.width, bounds_px[1] / image.height)
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
@@ -107,7 +114,7 @@ def _shrink_image(image: Image.Image, bounds_px: tuple[int, int]) -> Image.Image
 
 
 def _encode_thumbnail(image: Image.Image, bounds_px: tuple[int, int]) -> bytes:
-    return _encode_image(_shrink_image(image, bounds_px), "WEBP", quality=WEBP_QUALITY)
+    return _encode_image(_downscale_image(image, bounds_px), "WEBP", quality=WEBP_QUALITY)
 
 
 def _encode_image(image: Image.Image, image_format: str, **options: int) -> bytes:
