@@ -48,6 +48,19 @@ it('explains a share that fails offline', async () => {
   expect(await screen.findByText(/^Can’t reach Visitail/)).toBeOnTheScreen();
 });
 
+it('explains a share sheet that cannot open', async () => {
+  const phone = await createSharedPhone();
+  jest
+    .spyOn(phone.dependencies.shareSheet, 'shareText')
+    .mockRejectedValue(new Error('No activity'));
+  await openStay(phone);
+
+  await pressButton('Share journal');
+  await pressButton('Share with another app');
+
+  expect(await screen.findByText(/^Couldn’t/)).toHaveTextContent(/send the link/);
+});
+
 it('offers revocation after a share whose response was lost', async () => {
   const phone = await createUnsharedPhone();
   phone.journalServer.selectFault = ({ route }) =>

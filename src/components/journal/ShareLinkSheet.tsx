@@ -24,6 +24,8 @@ export function ShareLinkSheet({ link, client, ...sheetProps }: ShareLinkSheetPr
   const locale = useInterfaceLocale();
   const { showToast } = useToast();
   const { mutateAsync: deliverLink } = useAccountMutation(deliverJournalLink, {
+    meta: { handlesError: true },
+    onError: () => showToast({ tone: 'danger', message: t('journal.shareSheet.failed') }),
     onSuccess({ status }) {
       if (status === 'copied') showToast({ message: t('journal.shareSheet.copied') });
       if (status === 'link_inactive')

@@ -52,6 +52,7 @@ export const journal = {
     recipient: 'To {{ownerName}}, {{inLanguage}}',
     copy: 'Copy link',
     copied: 'Link copied',
+    failed: 'Couldn’t send the link. Try again, or copy it.',
     linkInactive: 'This link no longer works.',
   },
   sync: {

@@ -51,6 +51,7 @@ export const journal: StringTable['journal'] = {
     recipient: 'A {{ownerName}}, {{inLanguage}}',
     copy: 'Copiar enlace',
     copied: 'Enlace copiado',
+    failed: 'No se pudo enviar el enlace. Vuelve a intentarlo o cópialo.',
     linkInactive: 'Este enlace ya no funciona.',
   },
   sync: {

@@ -56,6 +56,7 @@ export const journal: StringTable['journal'] = {
     recipient: 'À {{ownerName}}, {{inLanguage}}',
     copy: 'Copier le lien',
     copied: 'Lien copié',
+    failed: 'Impossible d’envoyer le lien. Réessayez ou copiez-le.',
     linkInactive: 'Ce lien ne fonctionne plus.',
   },
   sync: {
