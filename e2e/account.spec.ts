@@ -1,11 +1,9 @@
-import path from 'node:path';
-
 import { Phone } from './support/Phone';
 import { API_URL } from './support/addresses';
+import { DEMO_LOGO_PATH } from './support/demoFiles';
 import { expect, test } from './support/fixtures';
 
 const TEST_LOGIN_CODE = '123456';
-const LOGO_PATH = path.resolve('dev/demo/photos/logo.png');
 
 async function requestCode(phone: Phone, email: string) {
   await phone.page.getByLabel('Email address').fill(email);
@@ -101,7 +99,7 @@ test('a profile and logo saved offline reach a new phone', async ({ phone, page,
   await phone.pressButton(/^Business profile,/);
   await page.getByLabel('Business name', { exact: true }).fill('Pattes de velours');
   await phone.pressButton('Add a logo');
-  await phone.pickFiles('Choose from library', [LOGO_PATH]);
+  await phone.pickFiles('Choose from library', [DEMO_LOGO_PATH]);
   await expect(phone.getButton('Change logo')).toBeEnabled();
   await phone.pressButton('Save');
   await expect(phone.getText('Saved here, syncs when online')).toBeVisible();

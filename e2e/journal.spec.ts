@@ -1,9 +1,10 @@
 import type { ClientSeed, StaySeed } from '@dev/data/seedTypes';
 import type { Page } from '@playwright/test';
 
-import { getDemoPhotoPath, type Phone } from './support/Phone';
+import { type Phone } from './support/Phone';
 import { API_URL } from './support/addresses';
 import { deleteClient } from './support/clientActions';
+import { getDemoPhotoPath } from './support/demoFiles';
 import { expect, test as baseTest } from './support/fixtures';
 import { copyJournalLink, revokeJournal } from './support/journalActions';
 import { endOpenStay, openStay } from './support/stayActions';

@@ -1,14 +1,9 @@
 import type { ClientSeed } from '@dev/data/seedTypes';
 
-import { getDemoPhotoPath, type Phone } from './support/Phone';
+import { type Phone } from './support/Phone';
+import { DEMO_LOGO, getDemoPhotoPath } from './support/demoFiles';
 import { expect, test } from './support/fixtures';
-import {
-  DEMO_LOGO,
-  getCardImage,
-  openLatestVisit,
-  openSeededStay,
-  readCardFile,
-} from './support/reportCards';
+import { getCardImage, openLatestVisit, openSeededStay, readCardFile } from './support/reportCards';
 import {
   createTypicalClient,
   createTypicalVisit,
@@ -107,6 +102,18 @@ test('acceptance 7: Send opens the share sheet with the previewed image', async 
   const { file } = await phone.waitForEvent('file_shared');
   expect(file.mimeType).toBe('image/jpeg');
   await expect(getCardImage(phone)).toHaveAttribute('src', file.uri);
+});
+
+test('"Needs your attention" precedes the tasks and the note', async ({ phone }) => {
+  await openSeededStay(
+    phone,
+    createTypicalClient([createTypicalVisit('en', { needsAttention: true })])
+  );
+
+  await openLatestVisit(phone);
+
+  const { text } = await phone.waitForEvent('card_captured');
+  expect(text).toMatch(/Needs your attention.*Fed.*Miso met me/s);
 });
 
 test('a typical card is at most 300 KB', async ({ phone }) => {

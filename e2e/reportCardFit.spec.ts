@@ -1,8 +1,9 @@
 import type { ClientSeed } from '@dev/data/seedTypes';
 
 import type { Phone } from './support/Phone';
+import { DEMO_LOGO } from './support/demoFiles';
 import { expect, test } from './support/fixtures';
-import { DEMO_LOGO, openLatestVisit, openSeededStay } from './support/reportCards';
+import { openLatestVisit, openSeededStay } from './support/reportCards';
 import {
   createDensestClient,
   createWidestClient,

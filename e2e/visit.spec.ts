@@ -1,7 +1,8 @@
 import type { PetSeed, VisitSeed } from '@dev/data/seedTypes';
 import { readFile, writeFile } from 'node:fs/promises';
 
-import { getDemoPhotoPath, type Phone } from './support/Phone';
+import { type Phone } from './support/Phone';
+import { getDemoPhotoPath } from './support/demoFiles';
 import { addExifSegment } from './support/exifPhoto';
 import { expect, test } from './support/fixtures';
 import { openStay } from './support/stayActions';

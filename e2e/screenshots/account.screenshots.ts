@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { API_URL } from '../support/addresses';
+import { DEMO_LOGO_PATH } from '../support/demoFiles';
 import { LONGEST_BUSINESS_NAME } from '../support/reportSeeds';
 import { expect, test } from '../support/screenshotFixtures';
 import { stubApiError } from '../support/stubApiError';
@@ -79,7 +78,7 @@ test('onboarding and business profile', async ({
 
   await nameField.fill(usesLongestContent ? LONGEST_BUSINESS_NAME : 'Happy Tails Pet Care');
   await phone.pressButton(t('account.profile.addLogo'));
-  await phone.pickFiles(t('photos.chooseFromLibrary'), [path.resolve('dev/demo/photos/logo.png')]);
+  await phone.pickFiles(t('photos.chooseFromLibrary'), [DEMO_LOGO_PATH]);
   await expect(phone.getButton(t('account.profile.changeLogo'))).toBeEnabled();
   await phone.pressButton(t('common.continue'));
   await phone.openTab(t('settings.title'));

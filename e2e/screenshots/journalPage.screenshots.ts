@@ -1,14 +1,14 @@
 import { mergeTests } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 
+import { DEMO_LOGO } from '../support/demoFiles';
 import { test as journalTest } from '../support/journalFixtures';
 import { buildPhotos, buildVisit, buildVisitWithEveryField } from '../support/journalVisits';
+import { LONGEST_BUSINESS_NAME } from '../support/reportSeeds';
 import { test as screenshotTest } from '../support/screenshotFixtures';
 
 import type { Snapshot, SnapshotVisit } from '@/api/generated';
 import { ACCENT_COLORS } from '@/domain/types';
 
-const LONGEST_BUSINESS_NAME = 'Les Compagnons à Quatre Pattes du Plateau-Mont-Royal et Cie.';
 const LONGEST_TITLE = 'Monsieur Moustache de la Tour, Miso, Pixel et Nougat';
 
 const test = mergeTests(journalTest, screenshotTest).extend<{
@@ -32,7 +32,7 @@ function buildVisitsWithPhotos(photoCounts: number[], lang: 'en' | 'fr'): Snapsh
 
 test('journal with a logo', async ({ lang, page, publisher, saveScreenshot, shareJournal }) => {
   const url = await shareJournal({ visits: buildVisitsWithPhotos([1, 2, 3], lang) });
-  await publisher.uploadLogo(await readFile('dev/demo/photos/logo.png'));
+  await publisher.uploadLogo(DEMO_LOGO);
   await page.goto(url);
   await saveScreenshot('journal-page');
 

@@ -1,7 +1,7 @@
 import type { ClientSeed } from '@dev/data/seedTypes';
 
+import { DEMO_LOGO } from '../support/demoFiles';
 import {
-  DEMO_LOGO,
   getCardImage,
   openLatestVisit,
   openSeededStay,

@@ -1,4 +1,5 @@
-import { DEMO_LOGO, openSeededStay } from '../support/reportCards';
+import { DEMO_LOGO } from '../support/demoFiles';
+import { openSeededStay } from '../support/reportCards';
 import {
   createDailyVisits,
   createDensestClient,

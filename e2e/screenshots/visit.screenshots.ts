@@ -1,7 +1,8 @@
 import type { ClientSeed, VisitSeed } from '@dev/data/seedTypes';
 import type { TFunction } from 'i18next';
 
-import { getDemoPhotoPath, type Phone } from '../support/Phone';
+import { type Phone } from '../support/Phone';
+import { getDemoPhotoPath } from '../support/demoFiles';
 import { expect, test } from '../support/screenshotFixtures';
 import { pickDate } from '../support/stayActions';
 

@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { API_URL } from './addresses';
+import { DEMO_PHOTOS_DIRECTORY } from './demoFiles';
 
 import type {
   AccentColor,
@@ -13,7 +14,6 @@ import type {
   SnapshotReceipt,
 } from '@/api/generated';
 
-const DEMO_PHOTOS_DIRECTORY = 'dev/demo/photos';
 const BUSINESS_NAME = 'Happy Tails Pet Care';
 
 function readDemoPhoto(index: number): Buffer {

@@ -1,9 +1,8 @@
 import type { SeededClient } from '@dev/data/seedClient';
-import type { ClientSeed, DemoPhotoName } from '@dev/data/seedTypes';
+import type { ClientSeed } from '@dev/data/seedTypes';
 import type { DeviceEvent, DeviceEventOfType, Outcomes } from '@dev/fakes/deviceState';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 
 import { API_URL } from './addresses';
 
@@ -15,10 +14,6 @@ interface AccountOptions {
   planExpiresAt?: string;
   /** Null leaves the business profile unset. */
   businessName?: string | null;
-}
-
-export function getDemoPhotoPath(name: DemoPhotoName): string {
-  return path.resolve('dev/demo/photos', `${name}.jpg`);
 }
 
 /** The app in one browser page, with the controls of its fake device. */

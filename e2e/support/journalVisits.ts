@@ -86,7 +86,7 @@ export function buildVisitWithEveryField(index: number): SnapshotVisit {
         { code: 'play', label: 'Jeu' },
         { code: 'urination', label: 'Pipi' },
         { code: 'defecation', label: 'Selles' },
-        { code: 'meds', label: 'Soins' },
+        { code: 'meds', label: 'Traitement' },
         { code: 'medication_given', label: 'Médicament donné' },
         { code: 'custom', label: 'Plantes du balcon arrosées' },
       ],

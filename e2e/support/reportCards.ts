@@ -1,7 +1,6 @@
 import type { ClientSeed } from '@dev/data/seedTypes';
 import { expect, type Locator } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { readFileSync } from 'node:fs';
 
 import type { Phone } from './Phone';
 import { API_URL } from './addresses';
@@ -9,8 +8,6 @@ import { API_URL } from './addresses';
 import type { BusinessProfile } from '@/api/generated';
 import { getMonogram } from '@/domain/monogram';
 import { getTranslator } from '@/i18n/i18n';
-
-export const DEMO_LOGO = readFileSync('dev/demo/photos/logo.png');
 
 export interface Branding extends Partial<BusinessProfile> {
   logo?: Buffer;

@@ -3,6 +3,7 @@ import { launchApp } from '@dev/testing/launchApp';
 import { pressButton } from '@dev/testing/pressButton';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { refreshAccount } from '@/services/account/accountService';
 import { TimeoutError } from '@/services/runWithTimeout';
 
 const openExport = (phone) =>
@@ -14,6 +15,16 @@ it('explains that a stay without a finished visit has no PDF', async () => {
   await openExport(await createPhoneWithStay({ visits: [{ status: 'in_progress' }] }));
 
   expect(await screen.findByText('No finished visit yet')).toBeOnTheScreen();
+});
+
+it('exports on the Free plan', async () => {
+  const phone = await createPhoneWithStay({ visits: [{}] });
+  phone.server.account.plan = 'free';
+  await refreshAccount(phone.scope);
+
+  await openExport(phone);
+
+  expect(await screen.findByText('Your PDF is ready')).toBeOnTheScreen();
 });
 
 it('says that a visit in progress is omitted', async () => {

@@ -56,6 +56,20 @@ it.each<[string, (phone: JournalPhone) => unknown, object]>([
   expect(phone.journalServer.snapshotsByStayId.get(phone.stayId)).toMatchObject(expectedSnapshot);
 });
 
+it.each([
+  [{ needsAttention: true }, { attentionLabel: 'Needs your attention: please get in touch' }],
+  [
+    { medicationOutcome: 'not_given' },
+    { medications: [{ outcome: 'not_given', label: 'Miso · Insulin, 2 units · Not given' }] },
+  ],
+  [{ timeSource: 'manual' }, { manualTimeLabel: 'End time entered by the sitter' }],
+])('publishes the label of %j', async (visit, expectedVisit) => {
+  const client = { pets: [{ medications: [{}] }] };
+  const { journalServer, stayId } = await createSharedPhone({ client, visit });
+
+  expect(journalServer.snapshotsByStayId.get(stayId)?.visits).toMatchObject([expectedVisit]);
+});
+
 it('publishes a visit in progress', async () => {
   const { journalServer, stayId } = await createSharedPhone({ visit: { status: 'in_progress' } });
 

@@ -44,6 +44,16 @@ describe('document', () => {
     expect(await exportHtml(phone)).toContain('1 h 17 min');
   });
 
+  it.each([
+    ['Needs your attention', { needsAttention: true }],
+    ['Miso · Insulin, 2 units · Not given', { medicationOutcome: 'not_given' }],
+    ['End time entered by the sitter', { timeSource: 'manual' }],
+  ])('prints "%s"', async (expectedText, visit) => {
+    const phone = await createPhoneWithStay({ visits: [visit] }, { pets: [{ medications: [{}] }] });
+
+    expect(await exportHtml(phone)).toContain(expectedText);
+  });
+
   it('escapes markup in every field', async () => {
     const text = '"><x-field>';
     const phone = await createPhoneWithStay(
