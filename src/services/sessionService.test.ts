@@ -5,8 +5,9 @@ import { deferResponse } from '@dev/testing/deferResponse';
 import { restartSession } from '@dev/testing/restartSession';
 
 import { refreshAccount, syncAccount } from './account/accountService';
+import { endSession } from './account/credentialService';
 import type { AccountScope } from './accountScope';
-import { completeSignIn, endSession } from './sessionService';
+import { completeSignIn } from './sessionService';
 import { readSitter } from './sitterService';
 
 import { getApiToken } from '@/api/apiClient';

@@ -3,7 +3,7 @@ import { clearFailedDeletionRequest } from './deletionService';
 import { syncLogo, uploadProfileChange } from './profileSync';
 import { runAccountTask } from './runAccountTask';
 import type { AccountScope } from '../accountScope';
-import { replaceToken } from '../sessionService';
+import { replaceToken } from './credentialService';
 
 import { getAccount, refreshSession } from '@/api/generated';
 import { isActiveScope } from '@/store/sessionStore';

@@ -1,5 +1,5 @@
 import type { AccountScope } from '../accountScope';
-import { eraseAccount } from '../sessionService';
+import { eraseAccount } from './erasureService';
 
 import { ApiError } from '@/api/apiError';
 import { deleteAccount } from '@/api/generated';

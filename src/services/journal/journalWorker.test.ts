@@ -17,7 +17,7 @@ import { findActiveLink } from './linkService';
 import { revokeJournal } from './revocationService';
 import { shareJournal } from './shareService';
 import { refreshAccount } from '../account/accountService';
-import { endSession } from '../sessionService';
+import { endSession } from '../account/credentialService';
 import { endStay } from '../stay/stayService';
 
 import { updateStayRow } from '@/database/queries/stayQueries';
