@@ -18,8 +18,8 @@ describe('typing a note of a shared stay', () => {
   async function openNote() {
     const phone = await createSharedPhone({ visit: { status: 'in_progress' } });
     stopWorker();
-    await launchApp(phone, { name: 'VisitLog', params: { visitId: phone.visitId } });
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    await launchApp(phone, { name: 'VisitLog', params: { visitId: phone.visitId } });
     await act(async () => jest.advanceTimersByTime(5000));
     phone.server.requests.length = 0;
     return phone;
