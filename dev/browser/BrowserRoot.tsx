@@ -1,36 +1,37 @@
-import { use, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 
-import { createAutomation, mountCountStore } from './automation';
-import { createBrowserDependencies } from './browserDependencies';
-import { App } from '../../App';
-import { installDemoLogin } from '../demo/installDemoLogin';
-import { createDeviceState } from '../fakes/deviceState';
+import { BrowserPhone } from './BrowserPhone';
+import { createDeviceState, type DeviceState } from '../fakes/deviceState';
 import { OutcomePanel } from '../panel/OutcomePanel';
 import { SystemSheet } from '../panel/SystemSheet';
 
+declare global {
+  interface Window {
+    fakeDevice?: DeviceState;
+  }
+}
+
 const MIN_WIDTH_WITH_PANEL = 760;
 
-const device = createDeviceState();
-const dependenciesPromise = createBrowserDependencies(device).then((dependencies) => {
-  installDemoLogin(dependencies);
-  window.automation = createAutomation(dependencies, device);
-  return dependencies;
-});
+// The app reads the window's size, so a wide window loads this page again in a phone-sized frame.
+const isFramed = window.frameElement !== null;
+const hasPanel = !isFramed && window.innerWidth >= MIN_WIDTH_WITH_PANEL;
+const outerWindow = isFramed ? window.parent : window;
+outerWindow.fakeDevice ??= createDeviceState();
+const device = outerWindow.fakeDevice;
 
 export default function BrowserRoot(): ReactElement {
-  const dependencies = use(dependenciesPromise);
-  const mountCount = useStore(mountCountStore);
-  const { width } = useWindowDimensions();
-
   return (
-    <div className="development-page">
-      <div className="phone-frame">
-        <App key={mountCount} dependencies={dependencies} />
-      </div>
-      {width >= MIN_WIDTH_WITH_PANEL && <OutcomePanel device={device} />}
-      <SystemSheet device={device} />
-    </div>
+    <>
+      {hasPanel ? (
+        <div className="development-page">
+          <iframe className="phone-frame" title="Visitail" src={location.href} />
+          <OutcomePanel device={device} />
+        </div>
+      ) : (
+        <BrowserPhone device={device} />
+      )}
+      {!isFramed && <SystemSheet device={device} />}
+    </>
   );
 }

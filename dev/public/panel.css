@@ -9,40 +9,35 @@ body,
   display: flex;
 }
 
-.development-page {
-  display: flex;
-  flex: 1;
-  min-width: 0;
-}
-
-.phone-frame {
-  position: relative;
-  display: flex;
-  flex: 1;
-  overflow: hidden;
-}
-
-.phone-frame :is(input, textarea):focus {
+:is(input, textarea):focus {
   outline: none;
 }
 
 /* A multiline input grows with its text on a phone. */
-.phone-frame textarea {
+textarea {
   field-sizing: content;
 }
 
-.development-page:has(.outcome-panel) {
+/* A phone's scroll bars take no width. */
+div {
+  scrollbar-width: none;
+}
+
+.development-page {
+  display: flex;
+  flex: 1;
   align-items: center;
-  justify-content: center;
+  justify-content: safe center;
   gap: 40px;
   background: #e8e2e5;
 }
 
-.development-page:has(.outcome-panel) .phone-frame {
+.phone-frame {
   flex: none;
-  width: 390px;
+  width: min(390px, 100vw);
   height: min(844px, 96vh);
-  border-radius: 36px;
+  border: 0;
+  border-radius: 24px;
   box-shadow: 0 12px 48px #2d1b2733;
 }
 
