@@ -49,7 +49,8 @@ export function filterBySearch<Item extends { searchKey: string }>(
 
 /** Keeps a short phrase, such as "day 3 of 8", on one line. */
 export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
+  // A line can always break after a dash, where a no-break space would indent the next line.
+  return text.replace(/(?<!–) /g, '\u00A0');
 }
 
 /** Joins the labels that are neither null nor empty with a middle dot. */
