@@ -162,3 +162,12 @@ test('a pinch zooms the photo', async ({ phone, page, context }) => {
 
   await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(600);
 });
+
+test('"Needs your attention" scrolls the offer to call into view', async ({ page, phone }) => {
+  await phone.signIn({ clients: [{ stays: [{ visits: [{ status: 'in_progress' }] }] }] });
+  await phone.pressButton('Continue visit: Miso');
+
+  await page.getByRole('switch').click();
+
+  await expect(phone.getButton('Call the owner')).toBeInViewport({ ratio: 1 });
+});
